@@ -1,0 +1,23 @@
+const defineProject = name => ({
+  displayName: name,
+  testEnvironment: 'node',
+  roots: ['<rootDir>/__tests__'],
+  testMatch: [`**/__tests__/${name}/**/*.test.ts`],
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['unit', 'integration', 'rules'].map(defineProject),
+};

@@ -1,0 +1,3 @@
+export const agents = {};
+
+export const agentsErrors = {};

@@ -1,0 +1,3 @@
+export const databases = {};
+
+export const databasesErrors = {};

@@ -1,0 +1,3 @@
+export const git = {};
+
+export const gitErrors = {};

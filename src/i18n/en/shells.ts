@@ -1,0 +1,3 @@
+export const shells = {};
+
+export const shellsErrors = {};

@@ -1,0 +1,3 @@
+export const tunnels = {};
+
+export const tunnelsErrors = {};

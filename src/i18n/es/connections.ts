@@ -1,0 +1,5 @@
+import type * as en from '../en/connections';
+
+export const connections: typeof en.connections = {};
+
+export const connectionsErrors: typeof en.connectionsErrors = {};

@@ -1,0 +1,5 @@
+import type * as en from '../en/editor';
+
+export const editor: typeof en.editor = {};
+
+export const editorErrors: typeof en.editorErrors = {};

@@ -1,0 +1,5 @@
+import type * as en from '../en/lock';
+
+export const lock: typeof en.lock = {};
+
+export const lockErrors: typeof en.lockErrors = {};

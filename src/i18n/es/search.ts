@@ -1,0 +1,5 @@
+import type * as en from '../en/search';
+
+export const search: typeof en.search = {};
+
+export const searchErrors: typeof en.searchErrors = {};

@@ -1,0 +1,5 @@
+import type * as en from '../en/settings';
+
+export const settings: typeof en.settings = {};
+
+export const settingsErrors: typeof en.settingsErrors = {};

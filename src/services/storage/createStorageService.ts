@@ -1,0 +1,48 @@
+import { createStore } from 'zustand/vanilla';
+import type { KeyValueStorage } from '../../platform/KeyValueStorage';
+import { loadCollection } from './loadCollection';
+import type {
+  Collection,
+  CollectionDefinition,
+  StoredRecord,
+  UnreadableRecord,
+} from './types';
+
+export type StorageService = Awaited<ReturnType<typeof createStorageService>>;
+
+export async function createStorageService(keyValueStorage: KeyValueStorage) {
+  const allKeys = await keyValueStorage.getAllKeys();
+  const store = createStore<{ unreadableRecords: UnreadableRecord[] }>(() => ({
+    unreadableRecords: [],
+  }));
+
+  /** Adds to the notice on the Hosts screen. For a file, `storageKey` is its path. */
+  function reportUnreadableRecords(records: UnreadableRecord[]): void {
+    store.setState(({ unreadableRecords }) => ({
+      unreadableRecords: [
+        ...unreadableRecords,
+        ...records.filter(
+          record =>
+            !unreadableRecords.some(
+              known => known.storageKey === record.storageKey,
+            ),
+        ),
+      ],
+    }));
+  }
+
+  /** Call once per collection name. */
+  async function openCollection<T extends StoredRecord>(
+    definition: CollectionDefinition<T>,
+  ): Promise<Collection<T>> {
+    const { collection, unreadableRecords } = await loadCollection(
+      keyValueStorage,
+      allKeys,
+      definition,
+    );
+    reportUnreadableRecords(unreadableRecords);
+    return collection;
+  }
+
+  return { store, openCollection, reportUnreadableRecords };
+}

@@ -1,0 +1,3 @@
+export type { Theme } from './createTheme';
+export * from './tokens';
+export { useTheme } from './useTheme';
