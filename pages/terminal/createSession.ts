@@ -1,0 +1,117 @@
+import type { Terminal } from '@xterm/xterm';
+import type { SessionCommand } from '../../src/terminal/pageProtocol';
+import { createTaskQueue } from '../../src/utils/createTaskQueue';
+import { createSnapshotSerializer } from './createSnapshotSerializer';
+import { buildDivider, buildModeReset } from './divider';
+import { postEvent } from './pageEvents';
+import type { LocalEcho } from './prediction/createLocalEcho';
+
+export type Session = ReturnType<typeof createSession>;
+
+/** RIS leaves a hidden cursor hidden in xterm.js. */
+const FULL_RESET = '\x1bc\x1b[?25h';
+
+/** xterm.js answers no window queries (CSI `t`) unless `windowOptions` enables them. */
+const QUERIES_ANSWERED_BY_TMUX = [
+  { final: 'c' },
+  { prefix: '>', final: 'c' },
+  { final: 'n' },
+  { prefix: '>', final: 'q' },
+];
+
+function decodeBase64(base64: string): Uint8Array {
+  const binary = atob(base64);
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < binary.length; index += 1) {
+    bytes[index] = binary.charCodeAt(index);
+  }
+  return bytes;
+}
+
+/** The page's end of the byte stream to and from the server. */
+export function createSession(terminal: Terminal, localEcho: LocalEcho) {
+  const enqueueTask = createTaskQueue();
+  const serializeSnapshot = createSnapshotSerializer(terminal);
+  /** One entry per unparsed batch. The first belongs to the batch being parsed. */
+  const replayFlags: boolean[] = [];
+  let isConnected = false;
+  let isTmux = false;
+  let isSendingKey = false;
+
+  function writeAndWait(data: string): Promise<void> {
+    return new Promise(resolve => terminal.write(data, resolve));
+  }
+
+  function writeOutput(bytes: Uint8Array, isReplay: boolean): void {
+    replayFlags.push(isReplay);
+    terminal.write(bytes, () => {
+      replayFlags.shift();
+      postEvent({ type: 'acknowledge', byteCount: bytes.length });
+      localEcho.handleOutput();
+    });
+  }
+
+  async function applyCommand(command: SessionCommand): Promise<void> {
+    if (command.type === 'output') {
+      writeOutput(decodeBase64(command.base64), command.isReplay ?? false);
+      return;
+    }
+    if (replayFlags.length > 0) {
+      await writeAndWait('');
+    }
+    switch (command.type) {
+      case 'reset':
+        localEcho.reset();
+        await writeAndWait(FULL_RESET);
+        break;
+      case 'divider':
+        await writeAndWait(buildModeReset(terminal));
+        await writeAndWait(buildDivider(terminal, command.label));
+        break;
+      case 'sessionState':
+        ({ isConnected, isTmux } = command);
+        localEcho.reset();
+        break;
+      case 'requestSnapshot':
+        postEvent({ type: 'snapshot', data: serializeSnapshot() });
+        break;
+    }
+  }
+
+  function postInput(data: string, encoding: 'utf8' | 'latin1'): void {
+    if (isConnected && (isSendingKey || !replayFlags[0])) {
+      postEvent({ type: 'input', data, encoding });
+      localEcho.handleInput(data);
+    }
+  }
+
+  terminal.onData(data => postInput(data, 'utf8'));
+  terminal.onBinary(data => postInput(data, 'latin1'));
+  for (const query of QUERIES_ANSWERED_BY_TMUX) {
+    terminal.parser.registerCsiHandler(query, () => isTmux);
+  }
+
+  return {
+    handleCommand(command: SessionCommand): void {
+      void enqueueTask(() => applyCommand(command));
+    },
+
+    /** Through xterm.js, which scrolls to the end, clears the selection and parses the echo without a timer. */
+    sendKey(data: string): void {
+      isSendingKey = true;
+      terminal.input(data);
+      isSendingKey = false;
+    },
+
+    sendPaste(text: string): void {
+      if (!isConnected) {
+        return;
+      }
+      const isBracketed = terminal.modes.bracketedPasteMode;
+      postEvent({ type: 'paste', text, isBracketed });
+      localEcho.handlePaste();
+      terminal.clearSelection();
+      terminal.scrollToBottom();
+    },
+  };
+}
