@@ -1,3 +1,64 @@
 export const connections = {};
 
-export const connectionsErrors = {};
+export const connectionsErrors = {
+  unknownHostname:
+    'No server was found with the name in {{address}}. Check the spelling, or your VPN if it is a private name.',
+  connectionRefused:
+    '{{address}} refused the connection. Check the port and that the service is running.',
+  connectionTimedOut:
+    'The connection to {{address}} timed out. Check the address, your network and the server’s firewall.',
+  hostUnreachable:
+    '{{address}} cannot be reached from this network. Check the address, your Wi-Fi or your VPN.',
+  deviceOffline:
+    'This device is offline. Paguro will connect when the network is back.',
+  connectionFailed: 'Could not connect to {{address}}: {{detail}}',
+  connectionLost: 'The connection was lost. Try again once it is back.',
+  connectionClosed: 'The connection is closed. Connect again to continue.',
+  notAnSshServer:
+    '{{address}} answered, but it is not an SSH server. Check the port and the protocol.',
+  noCommonAlgorithm:
+    '{{address}} offers no encryption that Paguro supports. Update its SSH settings. ({{detail}})',
+  sshProtocolError: 'The SSH login to {{address}} failed: {{detail}}',
+  loginInterrupted:
+    'The connection to {{address}} ended before the login finished. Try again.',
+  loginCancelled: 'The login was cancelled.',
+  loginNeedsInput: 'This host needs an answer from you to log in.',
+  loginRejected:
+    '{{address}} refused the login for {{username}}. Check the username, password and code.',
+  wrongPassword:
+    'Wrong password for {{username}} on {{address}}. Check the username and password.',
+  passwordExpired:
+    'The password for {{username}} has expired. Change it on the server, then try again.',
+  keyRejected:
+    '{{address}} did not accept the key for {{username}}. Add its public key to ~/.ssh/authorized_keys there.',
+  keyMissing:
+    'The key for {{address}} is not on this device. Import it in Settings, under SSH keys, or retry and choose another.',
+  serverRequiresKey:
+    '{{address}} requires an SSH key. Edit the host and choose one.',
+  serverRequiresPassword:
+    '{{address}} does not accept keys. Edit the host and choose Password.',
+  hostKeyNotTrusted:
+    'The key of {{address}} was not trusted, so no login was attempted.',
+  hostKeyChanged:
+    'The key of {{address}} has changed. The connection is blocked until you replace it.',
+  jumpHostMissing:
+    'The jump host of {{name}} was deleted or no longer uses SSH. Edit {{name}} and choose another.',
+  jumpHostCycle:
+    'The jump hosts lead back to each other. Edit {{name}} and change its jump host.',
+  forwardingProhibited:
+    'The SSH server does not allow forwarding to {{address}}. Check AllowTcpForwarding and PermitOpen in its settings.',
+  hostNeedsSsh: 'This needs SSH, and the host uses FTP.',
+  channelRefused:
+    'The server allows no more sessions. Close one and try again.',
+  sessionRequestRefused:
+    'The server does not allow this kind of session for your account. ({{detail}})',
+  commandNotStarted:
+    'This account cannot run commands on the server. {{detail}}',
+  commandTooLong:
+    'That is too long to send to the server. Shorten it and try again.',
+  commandHasNullByte:
+    'The text contains a null character. Remove it and try again.',
+  commandOutputTooLarge:
+    'The server’s reply is over {{limit}} MB. Use the terminal for this.',
+  commandCancelled: 'The command was cancelled.',
+};

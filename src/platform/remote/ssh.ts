@@ -13,25 +13,28 @@ export interface SshOptions {
   hostname: string;
   port: number;
   username: string;
+  authMethod: 'password' | 'key';
   /** Negotiated first, so that a server that adds a key type raises no mismatch. */
   trustedKeyAlgorithm?: string;
+  /** The last login took only a password, so the round trip that lists the methods is skipped. */
+  isPasswordSufficient?: boolean;
 }
-
-export type SshCredential =
-  | { type: 'password'; password: string }
-  | { type: 'privateKey'; privateKey: string };
 
 export interface InteractiveChallenge {
   name: string;
   instructions: string;
   prompts: { text: string; echo: boolean }[];
+  /** The server refused the previous answers. */
+  wasRejected: boolean;
 }
 
 export interface SshListener {
   /** No credential is requested or sent until this resolves to `true`. */
   verifyHostKey(hostKey: HostKey): Promise<boolean>;
   /** `null` cancels the login. */
-  getCredential(): Promise<SshCredential | null>;
+  getPrivateKey(): Promise<string | null>;
+  /** `wasRejected` means that the server refused the previous result. `null` cancels the login. */
+  getPassword(wasRejected: boolean): Promise<string | null>;
   /** One answer per prompt. `null` cancels the login. */
   answerChallenge(challenge: InteractiveChallenge): Promise<string[] | null>;
   onBanner(text: string): void;
@@ -72,7 +75,7 @@ export interface Channel {
 export interface SshClient {
   /** Resolves once authenticated. `close` aborts a pending call. */
   connect(): Promise<void>;
-  /** Resolves to the round-trip time in ms. With no reply, drops the connection and rejects. */
+  /** Resolves to the round-trip time in ms. After `timeoutMs` of silence, drops the connection and rejects. */
   ping(timeoutMs: number): Promise<number>;
   openShell(size: TerminalSize, listener: ChannelListener): Promise<Channel>;
   /** `ptySize` allocates a PTY for the command. */

@@ -1,0 +1,67 @@
+import type { Duplex } from 'stream';
+import type { Client } from 'ssh2';
+import type { Lifetime } from './Lifetime';
+import type { SshTimeouts } from './timeouts';
+
+/**
+ * Silence is counted in timer ticks, not clock time. A suspended app or a blocked thread then
+ * adds one tick, and the data that arrived meanwhile is read before the link is judged.
+ */
+const TICKS_PER_IDLE_PERIOD = 4;
+
+export type Ping = (timeoutMs: number) => Promise<number>;
+
+interface Dependencies {
+  client: Client;
+  socket: Duplex;
+  lifetime: Lifetime;
+  timeouts: SshTimeouts;
+  onTimeout(): void;
+}
+
+/** Sends keepalives. Any received byte counts as a reply, because the real one may queue behind a transfer. */
+export function monitorLink({
+  client,
+  socket,
+  lifetime,
+  timeouts,
+  onTimeout,
+}: Dependencies): Ping {
+  const tickMs = timeouts.keepaliveIdleMs / TICKS_PER_IDLE_PERIOD;
+  const pendingPings = new Set<{ timeoutMs: number; ageMs: number }>();
+  let silenceMs = 0;
+
+  const ping: Ping = async timeoutMs => {
+    const startedAt = Date.now();
+    const pendingPing = { timeoutMs, ageMs: 0 };
+    pendingPings.add(pendingPing);
+    try {
+      // ssh2 exposes no ping. Cancelling a forward that does not exist is a global request with no effect.
+      await lifetime.runRequest(
+        () =>
+          new Promise(resolve => client.unforwardIn('localhost', 0, resolve)),
+      );
+      return Date.now() - startedAt;
+    } finally {
+      pendingPings.delete(pendingPing);
+    }
+  };
+
+  const timer = setInterval(() => {
+    silenceMs += tickMs;
+    for (const pendingPing of pendingPings) {
+      pendingPing.ageMs += tickMs;
+      if (Math.min(silenceMs, pendingPing.ageMs) >= pendingPing.timeoutMs) {
+        onTimeout();
+      }
+    }
+    if (pendingPings.size === 0 && silenceMs >= timeouts.keepaliveIdleMs) {
+      ping(timeouts.keepaliveReplyMs).catch(onTimeout);
+    }
+  }, tickMs);
+  lifetime.onEnd(() => clearInterval(timer));
+  socket.on('data', () => {
+    silenceMs = 0;
+  });
+  return ping;
+}
