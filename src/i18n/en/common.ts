@@ -1,7 +1,47 @@
-export const common = {};
+export const common = {
+  appName: 'Paguro',
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  copied: 'Copied',
+  copy: 'Copy',
+  create: 'Create',
+  delete: 'Delete',
+  discard: 'Discard',
+  dismiss: 'Dismiss',
+  dismissSheet: 'Dismiss sheet',
+  edit: 'Edit',
+  hideText: 'Hide text',
+  showText: 'Show text',
+  loading: 'Loading…',
+  more: 'More',
+  name: 'Name',
+  none: 'None',
+  notEncrypted: 'Not encrypted',
+  rename: 'Rename',
+  retry: 'Retry',
+  save: 'Save',
+  search: 'Search',
+  showingOptions: 'Showing {{visible}} of {{total}}',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you typed here has not been saved.',
+  keepEditing: 'Keep editing',
+  startFailed: 'Paguro could not open its data',
+  browser: {
+    page: 'Web page',
+    reload: 'Reload',
+    openExternally: 'Open in system browser',
+    failed: 'The page did not load: {{detail}}',
+  },
+};
 
 export const commonErrors = {
   unexpected: 'Something went wrong: {{detail}}',
   storageWriteFailed:
     'Could not save on this device. Free up some space and try again.',
+  hostnameRequired: 'Enter a host name or an IP address.',
+  hostnameInvalid:
+    'This is not a host name or an IP address. It should look like example.com or 192.0.2.10.',
+  portInvalid: 'Enter a port from 1 to 65535.',
 };

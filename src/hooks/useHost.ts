@@ -1,0 +1,10 @@
+import { useStore } from 'zustand';
+import type { Host } from '../services/hosts/hostSchema';
+import { useServices } from './useServices';
+
+/** `undefined` once the host is deleted, which sync can do at any time. */
+export function useHost(hostId: string): Host | undefined {
+  return useStore(useServices().hosts.collection.store, state =>
+    state.records.get(hostId),
+  );
+}
