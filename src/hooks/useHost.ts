@@ -3,8 +3,8 @@ import type { Host } from '../services/hosts/hostSchema';
 import { useServices } from './useServices';
 
 /** `undefined` once the host is deleted, which sync can do at any time. */
-export function useHost(hostId: string): Host | undefined {
+export function useHost(hostId: string | undefined): Host | undefined {
   return useStore(useServices().hosts.collection.store, state =>
-    state.records.get(hostId),
+    hostId ? state.records.get(hostId) : undefined,
   );
 }

@@ -12,6 +12,7 @@ import { lock, lockErrors } from './lock';
 import { panel, panelErrors } from './panel';
 import { plan, planErrors } from './plan';
 import { search, searchErrors } from './search';
+import { sessions } from './sessions';
 import { settings, settingsErrors } from './settings';
 import { shells, shellsErrors } from './shells';
 import { sync, syncErrors } from './sync';
@@ -21,6 +22,7 @@ import { tunnels, tunnelsErrors } from './tunnels';
 export const en = {
   common,
   hosts,
+  sessions,
   settings,
   plan,
   connections,

@@ -5,6 +5,7 @@ import { AppError } from '../../utils/errors';
 import type { PlanService } from '../plan/createPlanService';
 import type { SecretService } from '../secrets/createSecretService';
 import type { StorageService } from '../storage/createStorageService';
+import { createPasswordStore } from './createPasswordStore';
 import { hostSchema, type Host, type HostFields } from './hostSchema';
 
 export const FREE_HOST_LIMIT = 2;
@@ -28,9 +29,10 @@ export async function createHostService({
   secrets,
   plan,
 }: Dependencies) {
-  const [collection, usage] = await Promise.all([
+  const [collection, usage, passwords] = await Promise.all([
     storage.openCollection({ name: 'hosts', schema: hostSchema }),
     storage.openCollection({ name: 'hostUsage', schema: hostUsageSchema }),
+    createPasswordStore(storage, secrets),
   ]);
   const cleanups: HostCleanup[] = [];
 
@@ -86,13 +88,13 @@ export async function createHostService({
     }
     const now = Date.now();
     const host = { ...fields, id: createId(), createdAt: now, updatedAt: now };
-    if (password) {
-      await secrets.setSecret('password', host.id, password);
-    }
     try {
+      if (password) {
+        await passwords.savePassword(host, password);
+      }
       await collection.saveRecord(host);
     } catch (error) {
-      await secrets.deleteSecret('password', host.id);
+      await passwords.deletePassword(host.id);
       throw error;
     }
     return host;
@@ -104,11 +106,13 @@ export async function createHostService({
     fields: Partial<HostFields>,
     password?: string,
   ): Promise<void> {
-    requireUsableHost(hostId);
+    const previous = requireUsableHost(hostId);
     if (password) {
-      await secrets.setSecret('password', hostId, password);
+      await passwords.savePassword({ ...previous, ...fields }, password);
     } else if (password === '') {
-      await secrets.deleteSecret('password', hostId);
+      await passwords.deletePassword(hostId);
+    } else {
+      await passwords.moveEndpoint(previous, { ...previous, ...fields });
     }
     await collection.saveRecord({
       ...requireUsableHost(hostId),
@@ -122,7 +126,7 @@ export async function createHostService({
     for (const runCleanup of cleanups) {
       await runCleanup(hostId);
     }
-    await secrets.deleteSecret('password', hostId);
+    await passwords.deletePassword(hostId);
     await usage.deleteRecord(hostId);
     await collection.deleteRecord(hostId);
   }
@@ -130,6 +134,7 @@ export async function createHostService({
   return {
     collection,
     accessStore,
+    passwords,
     getHost: collection.getRecord,
     requireUsableHost,
     createHost,

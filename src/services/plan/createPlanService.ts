@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Billing, Entitlement, PlanId } from '../../platform/Billing';
 import type { Platform } from '../../platform/Platform';
-import { AppError } from '../../utils/errors';
+import { AppError, getErrorMessage, type ErrorCode } from '../../utils/errors';
 import type { StorageService } from '../storage/createStorageService';
 import { cachedEntitlementSchema, computeTier } from './entitlement';
 
@@ -17,36 +17,100 @@ export async function createPlanService({ platform, storage }: Dependencies) {
     name: 'entitlement',
     schema: cachedEntitlementSchema,
   });
+  let transactionCount = 0;
 
   function computeState() {
-    const entitlement = platform.billing
-      ? cache.getRecord('current')
-      : undefined;
+    const entitlement = platform.billing && cache.getRecord('current');
     return { entitlement, tier: computeTier(entitlement, Date.now()) };
   }
 
   const store = createStore(computeState);
+  cache.store.subscribe(() => store.setState(computeState()));
 
-  function requireBilling(): Billing {
+  /** The one check behind every Pro feature. */
+  function isPro(): boolean {
+    return computeState().tier === 'pro';
+  }
+
+  async function callBilling<Result>(
+    failureCode: ErrorCode,
+    request: (billing: Billing) => Promise<Result>,
+  ): Promise<Result> {
     if (!platform.billing) {
       throw new AppError('billingUnavailable', 'platform.billing is undefined');
     }
-    return platform.billing;
+    try {
+      return await request(platform.billing);
+    } catch (error) {
+      const detail = getErrorMessage(error);
+      throw new AppError(failureCode, detail, { detail });
+    }
   }
 
-  async function saveEntitlement(entitlement: Entitlement): Promise<void> {
-    await cache.saveRecord({ id: 'current', ...entitlement });
-    store.setState(computeState());
+  function saveEntitlement(entitlement: Entitlement): Promise<void> {
+    return cache.saveRecord({
+      ...entitlement,
+      id: 'current',
+      latestSeenAt: Date.now(),
+    });
   }
 
   async function verifyEntitlement(): Promise<void> {
-    await saveEntitlement(await requireBilling().getEntitlement());
+    const initialTransactionCount = transactionCount;
+    const entitlement = await callBilling('storeUnreachable', billing =>
+      billing.getEntitlement(),
+    );
+    // Leaving the checkout triggers a verification, whose result can be older than the purchase.
+    if (transactionCount === initialTransactionCount) {
+      await saveEntitlement(entitlement);
+    }
   }
 
+  async function completeTransaction(
+    entitlement: Entitlement,
+    failureCode: ErrorCode,
+  ): Promise<void> {
+    const now = Date.now();
+    if (
+      computeTier({ ...entitlement, id: 'current', latestSeenAt: now }, now) !==
+      'pro'
+    ) {
+      throw new AppError(
+        failureCode,
+        `Billing returned plan "${entitlement.plan}" with status "${entitlement.status}"`,
+      );
+    }
+    transactionCount++;
+    await saveEntitlement(entitlement);
+  }
+
+  async function purchasePlan(planId: PlanId): Promise<void> {
+    await completeTransaction(
+      await callBilling('purchaseFailed', billing => billing.purchase(planId)),
+      'purchasePending',
+    );
+  }
+
+  async function restorePurchases(): Promise<void> {
+    await completeTransaction(
+      await callBilling('storeUnreachable', billing => billing.restore()),
+      'nothingToRestore',
+    );
+  }
+
+  async function recordClockReading(): Promise<void> {
+    const entitlement = cache.getRecord('current');
+    if (entitlement) {
+      await cache.saveRecord({
+        ...entitlement,
+        latestSeenAt: Math.max(entitlement.latestSeenAt, Date.now()),
+      });
+    }
+  }
+
+  /** Recomputes the tier now and verifies it in the background. On failure, the cache applies. */
   function refreshEntitlement(): void {
-    store.setState(computeState());
-    // While the store is unreachable, the cached entitlement applies.
-    verifyEntitlement().catch(() => undefined);
+    void Promise.allSettled([recordClockReading(), verifyEntitlement()]);
   }
 
   platform.network.subscribe(refreshEntitlement);
@@ -55,13 +119,12 @@ export async function createPlanService({ platform, storage }: Dependencies) {
 
   return {
     store,
-    /** The one check behind every Pro feature. */
-    isPro: () => computeState().tier === 'pro',
-    getPlans: async () => requireBilling().getPlans(),
-    purchasePlan: async (planId: PlanId) =>
-      saveEntitlement(await requireBilling().purchase(planId)),
-    restorePurchases: async () =>
-      saveEntitlement(await requireBilling().restore()),
+    isPro,
+    getPlans: () =>
+      callBilling('storeUnreachable', billing => billing.getPlans()),
+    purchasePlan,
+    restorePurchases,
     verifyEntitlement,
+    refreshEntitlement,
   };
 }

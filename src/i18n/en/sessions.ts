@@ -1,0 +1,38 @@
+export const sessions = {
+  title: 'Open sessions',
+  sidebar: 'Sidebar',
+  emptyTitle: 'Nothing is open',
+  emptyMessage:
+    'Terminals, agent runs, open files and tunnels are listed here.',
+  chooseHost: 'Choose a host',
+  deletedHost: 'Deleted host',
+  name: '{{kind}} on {{host}}',
+  close: 'Close {{session}}',
+  closeTerminalTitle: 'Close this terminal on {{host}}?',
+  closeTerminalMessage: 'Its shell and whatever runs in it will end.',
+  kinds: {
+    terminal: 'Terminal',
+    files: 'Files',
+    editor: 'Editor',
+    tunnel: 'Tunnel',
+    agent: 'Agent',
+  },
+  headings: {
+    terminal: 'Terminals',
+    files: 'Files',
+    editor: 'Editor',
+    tunnel: 'Tunnels',
+    agent: 'Agents',
+  },
+  states: {
+    closed: 'Not connected',
+    connecting: 'Connecting',
+    connected: 'Connected',
+    reconnecting: 'Reconnecting',
+    failed: 'Failed',
+    working: 'Working',
+    needsInput: 'Needs you',
+    unread: 'Finished, unread',
+    unsaved: 'Unsaved',
+  },
+};
