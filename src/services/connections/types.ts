@@ -25,6 +25,11 @@ export type ConnectionStatus =
 
 export type ConnectionState = ConnectionStatus['state'];
 
+export interface LeaseOptions {
+  /** When `false`, a login that needs the user fails with `loginNeedsInput` instead of prompting. */
+  interactive?: boolean;
+}
+
 export interface RemoteCommand {
   /** POSIX sh source written by us. It never contains user text. */
   script: string;
@@ -48,6 +53,8 @@ export interface ConnectionLease {
   getStatus(): ConnectionStatus;
   subscribe(listener: (status: ConnectionStatus) => void): Unsubscribe;
   waitUntilConnected(): Promise<void>;
+  /** What the server announced before the current login, without control characters. */
+  getLoginBanner(): string;
   openShell(size: TerminalSize, listener: ChannelListener): Promise<Channel>;
   /** Streams a command's output, without what the login shell's rc files print. */
   startCommand(

@@ -1,0 +1,143 @@
+import type { HostKey, InteractiveChallenge } from '../../platform/remote/ssh';
+import type { HostService } from '../hosts/createHostService';
+import { isSameEndpoint } from '../hosts/createPasswordStore';
+import type { Host } from '../hosts/hostSchema';
+import type { KeyService } from '../keys/createKeyService';
+import type { SecretService } from '../secrets/createSecretService';
+import type { LoginMemory } from './createLoginMemory';
+import type { PromptAnswer } from './createPromptQueue';
+import type { LoginPrompter } from './LoginPrompter';
+
+export interface CredentialSources {
+  hosts: HostService;
+  keys: KeyService;
+  secrets: SecretService;
+  memory: LoginMemory;
+}
+
+/** Answers one login's questions from storage where it can, and otherwise asks the user. */
+export class LoginCredentials {
+  private passwordAnswer: PromptAnswer<'password'> | null = null;
+  private keyAnswer: PromptAnswer<'missingKey'> | null = null;
+  private wasChallenged = false;
+
+  constructor(
+    private readonly sources: CredentialSources,
+    private readonly host: Host,
+    private readonly prompter: LoginPrompter,
+  ) {}
+
+  async verifyHostKey(hostKey: HostKey): Promise<boolean> {
+    const { memory } = this.sources;
+    const trustedKey = memory.getTrustedKey(this.host);
+    if (trustedKey?.fingerprintSha256 === hostKey.fingerprintSha256) {
+      return true;
+    }
+    const isTrusted = trustedKey
+      ? await this.prompter.askUser(
+          'changedHostKey',
+          { hostKey, trustedKey },
+          'hostKeyChanged',
+        )
+      : await this.prompter.askUser(
+          'unknownHostKey',
+          { hostKey },
+          'hostKeyNotTrusted',
+        );
+    if (!isTrusted) {
+      return false;
+    }
+    await memory.trustKey(this.host, hostKey);
+    return true;
+  }
+
+  async getPassword(wasRejected: boolean): Promise<string | null> {
+    const knownAnswer = wasRejected
+      ? undefined
+      : (this.passwordAnswer ?? (await this.loadSavedPassword()));
+    this.passwordAnswer =
+      knownAnswer === undefined
+        ? await this.prompter.askUser(
+            'password',
+            { wasRejected },
+            wasRejected ? 'wrongPassword' : 'loginCancelled',
+          )
+        : knownAnswer;
+    return this.passwordAnswer?.password ?? null;
+  }
+
+  async getPrivateKey(): Promise<string | null> {
+    const { fallbackKeyId } = this.sources.memory.getHints(this.host.id);
+    for (const keyId of [
+      this.host.keyId,
+      fallbackKeyId,
+      this.keyAnswer?.keyId,
+    ]) {
+      const privateKey = await this.loadPrivateKey(keyId);
+      if (privateKey) {
+        return privateKey;
+      }
+    }
+    const isChosenKeyLost = this.keyAnswer !== null;
+    this.keyAnswer = await this.prompter.askUser(
+      'missingKey',
+      { isChosenKeyLost },
+      'keyMissing',
+    );
+    return this.keyAnswer && this.getPrivateKey();
+  }
+
+  answerChallenge(challenge: InteractiveChallenge): Promise<string[] | null> {
+    this.wasChallenged = true;
+    return this.prompter.askUser('challenge', { challenge });
+  }
+
+  /** Call once the server has accepted the login, so that a wrong answer is never saved. */
+  async saveAcceptedAnswers(): Promise<void> {
+    const { hosts, memory } = this.sources;
+    const { host, passwordAnswer, keyAnswer } = this;
+    if (passwordAnswer?.shouldSave) {
+      await hosts.passwords.savePassword(host, passwordAnswer.password);
+    }
+    if (keyAnswer?.shouldSave) {
+      await memory.updateHints(host.id, { fallbackKeyId: keyAnswer.keyId });
+    }
+    const isPasswordSufficient = passwordAnswer !== null && !this.wasChallenged;
+    if (
+      isPasswordSufficient !==
+      Boolean(memory.getHints(host.id).isPasswordSufficient)
+    ) {
+      await memory.updateHints(host.id, { isPasswordSufficient });
+    }
+  }
+
+  /** Resolves to `undefined` when the user has to type one, and to `null` when they cancel. */
+  private async loadSavedPassword(): Promise<
+    PromptAnswer<'password'> | null | undefined
+  > {
+    const saved = await this.sources.hosts.passwords.getPassword(this.host.id);
+    if (!saved) {
+      return undefined;
+    }
+    const { password, endpoint } = saved;
+    if (isSameEndpoint(endpoint, this.host)) {
+      return { password, shouldSave: false };
+    }
+    const choice = await this.prompter.askUser('changedEndpoint', {
+      savedEndpoint: endpoint,
+    });
+    if (choice === null) {
+      return null;
+    }
+    return choice === 'sendSaved' ? { password, shouldSave: true } : undefined;
+  }
+
+  private async loadPrivateKey(
+    keyId: string | null | undefined,
+  ): Promise<string | null> {
+    const { keys, secrets } = this.sources;
+    return keyId && keys.collection.getRecord(keyId)
+      ? secrets.getSecret('privateKey', keyId)
+      : null;
+  }
+}

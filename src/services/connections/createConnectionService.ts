@@ -1,0 +1,179 @@
+import { createStore } from 'zustand/vanilla';
+import type { Platform } from '../../platform/Platform';
+import type { Remote } from '../../platform/remote/Remote';
+import { AppError, hasErrorCode } from '../../utils/errors';
+import type { Host } from '../hosts/hostSchema';
+import type { StorageService } from '../storage/createStorageService';
+import { createLease } from './createLease';
+import { createLoginMemory } from './createLoginMemory';
+import { createPromptQueue } from './createPromptQueue';
+import {
+  DEFAULT_CONNECTION_DELAYS,
+  HostConnection,
+  type ConnectionDelays,
+} from './HostConnection';
+import { onAbort, type Login, type LoginRequest } from './Login';
+import { LoginCredentials, type CredentialSources } from './LoginCredentials';
+import { LoginPrompter } from './LoginPrompter';
+import { openFtpLogin } from './openFtpLogin';
+import { openSshLogin } from './openSshLogin';
+import type { ConnectionStatus, LeaseOptions } from './types';
+import { validateJumpChain } from './validateJumpChain';
+
+export type ConnectionService = Awaited<
+  ReturnType<typeof createConnectionService>
+>;
+
+interface Dependencies extends Omit<CredentialSources, 'memory'> {
+  platform: Pick<Platform, 'remote' | 'network' | 'lifecycle'>;
+  storage: StorageService;
+  delays?: Partial<ConnectionDelays>;
+}
+
+/** Whether a login made for `previous` reaches the wrong server or account for `current`. */
+function isTargetChanged(previous: Host, current: Host): boolean {
+  const fields = ['hostname', 'port', 'username', 'jumpHostId'] as const;
+  return (
+    fields.some(field => previous[field] !== current[field]) ||
+    (previous.protocol === 'ftp') !== (current.protocol === 'ftp')
+  );
+}
+
+export async function createConnectionService({
+  platform,
+  storage,
+  secrets,
+  hosts,
+  keys,
+  delays,
+}: Dependencies) {
+  const { remote, network, lifecycle } = platform;
+  const memory = await createLoginMemory(storage);
+  const promptQueue = createPromptQueue();
+  const connections = new Map<string, HostConnection>();
+  /** A host with no entry is `closed`. */
+  const store = createStore<{
+    statuses: ReadonlyMap<string, ConnectionStatus>;
+  }>(() => ({ statuses: new Map() }));
+
+  function getConnection(hostId: string): HostConnection {
+    let connection = connections.get(hostId);
+    if (!connection) {
+      connection = new HostConnection(
+        request => openLogin(hostId, request).catch(explainOfflineError),
+        {
+          ...DEFAULT_CONNECTION_DELAYS,
+          ...delays,
+        },
+      );
+      connection.subscribe(status =>
+        store.setState(({ statuses }) => ({
+          statuses: new Map(statuses).set(hostId, status),
+        })),
+      );
+      connections.set(hostId, connection);
+    }
+    return connection;
+  }
+
+  /** With no network, the system reports an unknown name or a missing route, which would mislead. */
+  function explainOfflineError(error: unknown): never {
+    if (
+      !network.isConnected() &&
+      hasErrorCode(
+        error,
+        'unknownHostname',
+        'hostUnreachable',
+        'connectionTimedOut',
+        'connectionFailed',
+      )
+    ) {
+      throw new AppError('deviceOffline', 'No network is attached');
+    }
+    throw error;
+  }
+
+  function getClientFactory(
+    host: Host,
+    request: LoginRequest,
+  ): Remote['createSshClient'] {
+    if (!host.jumpHostId) {
+      return (options, listener) => remote.createSshClient(options, listener);
+    }
+    validateJumpChain(host, hosts.getHost);
+    const jumpConnection = getConnection(host.jumpHostId);
+    onAbort(request.signal, jumpConnection.addConsumer(request));
+    if (!request.isReconnect && request.isInteractive()) {
+      jumpConnection.retry();
+    }
+    return async (options, listener) =>
+      (await jumpConnection.waitForLogin())
+        .getClient()
+        .createJumpClient(options, listener);
+  }
+
+  async function openLogin(
+    hostId: string,
+    request: LoginRequest,
+  ): Promise<Login> {
+    const host = hosts.requireUsableHost(hostId);
+    const prompter = new LoginPrompter(promptQueue, host, request);
+    const credentials = new LoginCredentials(
+      { hosts, keys, secrets, memory },
+      host,
+      prompter,
+    );
+    const context = { host, request, prompter, credentials, memory };
+    const login = await (host.protocol === 'ftp'
+      ? openFtpLogin(remote, context)
+      : openSshLogin(getClientFactory(host, request), context));
+    if (!request.signal.aborted && request.isInteractive()) {
+      // A full disk on the device must not lock the user out. An unsaved answer is asked for again.
+      await Promise.allSettled([
+        credentials.saveAcceptedAnswers(),
+        hosts.markHostUsed(hostId),
+      ]);
+    }
+    return login;
+  }
+
+  const disconnectHost = (hostId: string): void =>
+    connections.get(hostId)?.close();
+  const recoverConnections = () =>
+    connections.forEach(connection => connection.recover());
+
+  network.subscribe(isConnected => {
+    if (isConnected) {
+      recoverConnections();
+    }
+  });
+  lifecycle.subscribe(state => {
+    if (state === 'active') {
+      recoverConnections();
+    }
+  });
+  hosts.collection.subscribeToChanges(changes => {
+    for (const { id, previous, current } of changes) {
+      if (!current) {
+        disconnectHost(id);
+      } else if (previous) {
+        connections.get(id)?.handleHostEdit(isTargetChanged(previous, current));
+      }
+    }
+  });
+
+  return {
+    store,
+    promptStore: promptQueue.store,
+    /** Never throws: a host that cannot connect gives the lease a `failed` status. */
+    acquireLease: (hostId: string, options: LeaseOptions = {}) =>
+      createLease(hostId, getConnection(hostId), options),
+    retryConnection: (hostId: string): void => getConnection(hostId).retry(),
+    /** Existing leases stay `closed` until a retry or a new lease. */
+    disconnectHost,
+    async deleteHostData(hostId: string): Promise<void> {
+      disconnectHost(hostId);
+      await memory.deleteHostRecords(hostId);
+    },
+  };
+}

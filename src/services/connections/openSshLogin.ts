@@ -1,0 +1,94 @@
+import type { RemoteFileSystem } from '../../platform/remote/fileSystem';
+import type { Remote } from '../../platform/remote/Remote';
+import type { SshClient } from '../../platform/remote/ssh';
+import { hasErrorCode } from '../../utils/errors';
+import type { Host } from '../hosts/hostSchema';
+import { createClientPool } from './createClientPool';
+import type { LoginMemory } from './createLoginMemory';
+import { closeQuietly, onAbort, type Login, type LoginRequest } from './Login';
+import type { LoginCredentials } from './LoginCredentials';
+import type { LoginPrompter } from './LoginPrompter';
+
+/** Allows for a cellular radio that needs two seconds to wake, since a false alarm costs a shell. */
+const PROBE_TIMEOUT_MS = 4_000;
+
+export interface LoginContext {
+  host: Host;
+  request: LoginRequest;
+  prompter: LoginPrompter;
+  credentials: LoginCredentials;
+  memory: LoginMemory;
+}
+
+async function connectClient(
+  createClient: Remote['createSshClient'],
+  context: LoginContext,
+): Promise<{ client: SshClient; banner: string }> {
+  const { host, request, prompter, credentials, memory } = context;
+  const { isPasswordSufficient, fallbackKeyId } = memory.getHints(host.id);
+  const client: SshClient = await createClient(
+    {
+      hostname: host.hostname,
+      port: host.port,
+      username: host.username,
+      authMethod: host.authMethod,
+      trustedKeyAlgorithm: memory.getTrustedKey(host)?.algorithm,
+      isPasswordSufficient,
+    },
+    {
+      verifyHostKey: hostKey => credentials.verifyHostKey(hostKey),
+      getPrivateKey: () => credentials.getPrivateKey(),
+      getPassword: wasRejected => credentials.getPassword(wasRejected),
+      answerChallenge: challenge => credentials.answerChallenge(challenge),
+      onBanner: text => prompter.appendBanner(text, () => closeQuietly(client)),
+      onDisconnect: request.onDisconnect,
+    },
+  );
+  onAbort(request.signal, () => closeQuietly(client));
+  try {
+    await client.connect();
+    return { client, banner: prompter.takeBanner() };
+  } catch (error) {
+    prompter.takeBanner();
+    // The server's login grace time, or a switch to a password manager, can end the connection under a prompt.
+    if (await prompter.waitForOpenQuestion()) {
+      return connectClient(createClient, context);
+    }
+    if (fallbackKeyId && hasErrorCode(error, 'keyRejected')) {
+      await memory.updateHints(host.id, { fallbackKeyId: undefined });
+    }
+    throw prompter.takeError() ?? error;
+  }
+}
+
+export async function openSshLogin(
+  createClient: Remote['createSshClient'],
+  context: LoginContext,
+): Promise<Login> {
+  const { client, banner } = await connectClient(createClient, context);
+  const pool = createClientPool(
+    client,
+    async () => (await connectClient(createClient, context)).client,
+  );
+  let fileSystem: Promise<RemoteFileSystem> | null = null;
+
+  return {
+    banner,
+    getClient: () => client,
+    openSession: pool.openSession,
+    getFileSystem() {
+      fileSystem ??= pool
+        .openSession(poolClient => poolClient.openSftp())
+        .catch(error => {
+          fileSystem = null;
+          throw error;
+        });
+      return fileSystem;
+    },
+    async probeLink() {
+      await Promise.allSettled(
+        pool.listClients().map(poolClient => poolClient.ping(PROBE_TIMEOUT_MS)),
+      );
+    },
+  };
+}
