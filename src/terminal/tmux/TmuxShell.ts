@@ -1,0 +1,195 @@
+import type { TerminalSize } from '../../platform/remote/ssh';
+import type { ConnectionLease } from '../../services/connections/types';
+import { createDeferred } from '../../utils/createDeferred';
+import { AppError } from '../../utils/errors';
+import { encodeUtf8 } from '../../utils/utf8';
+import { ShellChannel } from '../shells/ShellChannel';
+import { isSameSize } from '../shells/terminalSize';
+import type { Shell, ShellEnd, ShellListener } from '../shells/types';
+import { ControlModeParser, type ControlModeEvent } from './ControlModeParser';
+import {
+  buildInputCommand,
+  buildPasteCommand,
+  buildResizeCommand,
+} from './controlCommands';
+import {
+  buildCaptureCommand,
+  CAPTURE_REPLY_COUNT,
+  isFirstCaptureReply,
+  parseCapture,
+  type Reply,
+} from './paneCapture';
+import {
+  buildAttachCommand,
+  EXIT_SHELL_NOT_FOUND,
+  EXIT_TMUX_MISSING,
+  EXIT_TMUX_TOO_OLD,
+  RESUMING_NOTIFICATION,
+  type AttachOptions,
+} from './serverScripts';
+
+/** A ForceCommand never starts tmux. Longer than keepalives take to notice a dead link. */
+const ATTACH_TIMEOUT_MS = 20_000;
+
+interface Options extends AttachOptions {
+  lease: ConnectionLease;
+  listener: ShellListener;
+  /** Nothing starts until this resolves, so that no shell exists without a record of it. */
+  recordSaved?: Promise<void>;
+}
+
+/** A control-mode client of the tmux server that keeps one shell running. */
+export class TmuxShell implements Shell {
+  readonly isTmux = true;
+  private readonly parser = new ControlModeParser();
+  private readonly channel: ShellChannel;
+  private readonly attachTimer: ReturnType<typeof setTimeout>;
+  private readonly attachSettled = createDeferred();
+  private listener: ShellListener | null;
+  private size: TerminalSize;
+  private isResuming = false;
+  private isAttached = false;
+  /** Not `null` while a capture is pending. */
+  private captureReplies: Reply[] | null = null;
+
+  constructor({ lease, listener, recordSaved, ...attachOptions }: Options) {
+    this.listener = listener;
+    this.size = attachOptions.size;
+    this.channel = new ShellChannel(
+      async channelListener => {
+        await recordSaved;
+        const command = buildAttachCommand(attachOptions);
+        return lease.startCommand(command, channelListener);
+      },
+      {
+        onStdout: chunk =>
+          this.parser
+            .parseChunk(chunk)
+            .forEach(event => this.handleEvent(event)),
+        onEnd: end =>
+          this.reportEnd(
+            end.reason === 'exited' ? this.classifyExit(end.exitCode) : end,
+          ),
+      },
+    );
+    this.attachTimer = setTimeout(
+      () => this.reportEnd(this.classifyExit(null)),
+      ATTACH_TIMEOUT_MS,
+    );
+  }
+
+  sendInput(bytes: Uint8Array): void {
+    this.sendCommand(buildInputCommand(bytes));
+  }
+
+  pasteText(text: string): void {
+    this.sendCommand(buildPasteCommand(text));
+  }
+
+  setSize(size: TerminalSize): void {
+    this.size = size;
+    this.sendCommand(buildResizeCommand(size));
+  }
+
+  setPaused(isPaused: boolean): void {
+    this.channel.setPaused(isPaused);
+  }
+
+  restoreScreen(): void {
+    if (this.isAttached && !this.captureReplies) {
+      this.captureReplies = [];
+      this.sendCommand(buildCaptureCommand(this.size));
+    }
+  }
+
+  async close(): Promise<void> {
+    this.listener = null;
+    this.channel.setPaused(false);
+    await this.attachSettled.promise;
+    await this.channel.close();
+  }
+
+  private sendCommand(command: string): void {
+    // Before tmux answers, a ForceCommand could be reading stdin. An empty line detaches.
+    if (this.isAttached && command) {
+      this.channel.writeBytes(encodeUtf8(`${command}\n`));
+    }
+  }
+
+  private handleEvent(event: ControlModeEvent): void {
+    if (event.type === 'output') {
+      // A pending capture includes all output that precedes its replies.
+      if (!this.captureReplies) {
+        this.listener?.onOutput(event.bytes);
+      }
+    } else if (event.type === 'reply') {
+      this.handleReply(event.lines);
+    } else if (event.name === RESUMING_NOTIFICATION) {
+      this.isResuming = true;
+    } else if (event.name === 'session-changed' && !this.isAttached) {
+      this.handleAttach();
+    } else if (event.name === 'pause' || event.name === 'session-renamed') {
+      // tmux discards the output of a client that is too far behind. Our `pane-died` hook renames the session.
+      this.restoreScreen();
+    }
+  }
+
+  private handleAttach(): void {
+    this.isAttached = true;
+    this.settleAttach();
+    this.listener?.onStart({ isResumed: this.isResuming });
+    if (this.isResuming) {
+      this.restoreScreen();
+    }
+  }
+
+  private handleReply(reply: Reply): void {
+    const replies = this.captureReplies;
+    if (!replies || (replies.length === 0 && !isFirstCaptureReply(reply))) {
+      return;
+    }
+    replies.push(reply);
+    if (replies.length < CAPTURE_REPLY_COUNT) {
+      return;
+    }
+    this.captureReplies = null;
+    const { screen, size, exit } = parseCapture(replies);
+    this.listener?.onRestore(screen);
+    if (exit) {
+      this.reportEnd({ reason: 'exited', ...exit });
+    } else if (!isSameSize(size, this.size)) {
+      this.restoreScreen();
+    }
+  }
+
+  /** The attach script or the tmux client has exited, which is not the exit of the shell. */
+  private classifyExit(exitCode: number | null): ShellEnd {
+    if (this.isResuming || this.isAttached) {
+      const message = `The tmux client ended with exitCode ${exitCode}`;
+      const error = new AppError('shellAttachFailed', message);
+      return { reason: 'failed', error };
+    }
+    switch (exitCode) {
+      case EXIT_SHELL_NOT_FOUND:
+        return { reason: 'exited', exitCode: null };
+      case EXIT_TMUX_MISSING:
+        return { reason: 'tmuxUnavailable', failure: 'tmuxMissing' };
+      case EXIT_TMUX_TOO_OLD:
+        return { reason: 'tmuxUnavailable', failure: 'tmuxTooOld' };
+      default:
+        return { reason: 'tmuxUnavailable', failure: 'tmuxFailed' };
+    }
+  }
+
+  private settleAttach(): void {
+    clearTimeout(this.attachTimer);
+    this.attachSettled.resolve();
+  }
+
+  private reportEnd(end: ShellEnd): void {
+    const { listener } = this;
+    this.settleAttach();
+    void this.close();
+    listener?.onEnd(end);
+  }
+}
