@@ -1,30 +1,61 @@
 import type { Platform } from './platform/Platform';
+import { createConnectionService } from './services/connections/createConnectionService';
 import { createGroupService } from './services/hosts/createGroupService';
 import { createHostService } from './services/hosts/createHostService';
+import { createKeyService } from './services/keys/createKeyService';
+import { createLockService } from './services/lock/createLockService';
 import { createPlanService } from './services/plan/createPlanService';
-import { createSecretService } from './services/secrets/createSecretService';
 import { createSessionService } from './services/sessions/createSessionService';
 import { createSettingsService } from './services/settings/createSettingsService';
 import { createStorageService } from './services/storage/createStorageService';
+import { createTerminalService } from './terminal/createTerminalService';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
 
-export async function createServices(platform: Platform) {
+/** The services that every feature builds on. */
+async function createCoreServices(platform: Platform) {
   const storage = await createStorageService(platform.storage);
-  const secrets = createSecretService(platform.secureStorage);
-  const settings = await createSettingsService({ platform, storage });
-  const plan = await createPlanService({ platform, storage });
-  const groups = await createGroupService({ storage });
-  const hosts = await createHostService({ storage, secrets, plan });
-  const sessions = createSessionService([]);
+  const [lock, settings, plan, groups] = await Promise.all([
+    createLockService({ platform, storage }),
+    createSettingsService({ platform, storage }),
+    createPlanService({ platform, storage }),
+    createGroupService({ storage }),
+  ]);
+  const { secrets } = lock;
+  const [hosts, keys] = await Promise.all([
+    createHostService({ storage, secrets, plan }),
+    createKeyService({ platform, storage, secrets }),
+  ]);
+  const connections = await createConnectionService({
+    platform,
+    storage,
+    secrets,
+    hosts,
+    keys,
+  });
   return {
     platform,
     storage,
+    lock,
     secrets,
     settings,
     plan,
     groups,
     hosts,
-    sessions,
+    keys,
+    connections,
   };
+}
+
+export async function createServices(platform: Platform) {
+  const core = await createCoreServices(platform);
+  const [terminal] = await Promise.all([createTerminalService(core)]);
+
+  // Connections are last, because the others clean up on the server.
+  for (const service of [terminal, core.connections]) {
+    core.hosts.registerCleanup(service.deleteHostData);
+  }
+  const sessions = createSessionService([terminal.sessionSource]);
+
+  return { ...core, terminal, sessions };
 }

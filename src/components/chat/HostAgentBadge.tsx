@@ -1,0 +1,3 @@
+export function HostAgentBadge(_props: { hostId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CrabIllustration(_props: { size: number }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ConnectionBanner(_props: { hostId: string }) {
+  return null;
+}

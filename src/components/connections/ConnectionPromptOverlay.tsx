@@ -1,0 +1,3 @@
+export function ConnectionPromptOverlay() {
+  return null;
+}

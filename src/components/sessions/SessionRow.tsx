@@ -1,0 +1,60 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { useHost } from '../../hooks/useHost';
+import type { ListedSession } from '../../services/sessions/createSessionService';
+import { IconButton, Row, useDialogs } from '../ui';
+import { SESSION_ICONS, STATE_TONES } from './sessionAppearance';
+
+interface Props {
+  session: ListedSession;
+  onOpen(session: ListedSession): void;
+}
+
+export function SessionRow({ session, onOpen }: Props) {
+  const { t } = useTranslation();
+  const { confirmAction, showError } = useDialogs();
+  const hostName = useHost(session.hostId)?.name ?? t('sessions.deletedHost');
+  const kind = t(`sessions.kinds.${session.kind}`);
+  const state = t(`sessions.states.${session.state}`);
+  const sessionName = t('sessions.name', { kind, host: hostName });
+  const title =
+    session.title && session.title !== hostName ? session.title : kind;
+
+  async function closeSession() {
+    const endsRemoteProcesses =
+      session.kind === 'terminal' && session.state !== 'closed';
+    const isConfirmed =
+      !endsRemoteProcesses ||
+      (await confirmAction({
+        title: t('sessions.closeTerminalTitle', { host: hostName }),
+        message: t('sessions.closeTerminalMessage'),
+        confirmLabel: t('common.close'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      await session.source.closeSession?.(session.id);
+    }
+  }
+
+  return (
+    <Row
+      aria-label={sessionName}
+      label={hostName}
+      description={`${title} · ${state}`}
+      icon={SESSION_ICONS[session.kind]}
+      tone={STATE_TONES[session.state]}
+      onPress={() => onOpen(session)}
+      actions={
+        session.source.closeSession && (
+          <IconButton
+            icon={X}
+            iconSize={18}
+            color="secondary"
+            label={t('sessions.close', { session: sessionName })}
+            onPress={() => closeSession().catch(showError)}
+          />
+        )
+      }
+    />
+  );
+}

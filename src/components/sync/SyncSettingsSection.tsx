@@ -1,0 +1,3 @@
+export function SyncSettingsSection(_props: { onOpenSync(): void }) {
+  return null;
+}

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { SignInAccessory } from '../components/chat/SignInAccessory';
+import { TerminalScreen } from '../screens/TerminalScreen';
+import { useAppNavigation } from './useAppNavigation';
+
+/** Stays mounted at full size while hidden, so that no tab is reloaded or resized. */
+export function TerminalLayer({ isVisible }: { isVisible: boolean }) {
+  const { openRoute, goBack } = useAppNavigation();
+  const openUrl = (url: string) => openRoute('Browser', { url });
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!isVisible}
+      style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
+    >
+      <TerminalScreen
+        isVisible={isVisible}
+        onBack={goBack}
+        onOpenUrl={openUrl}
+        renderAccessory={tabId => (
+          <SignInAccessory
+            key={tabId}
+            tabId={tabId}
+            onOpenUrl={openUrl}
+            onDone={goBack}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { zIndex: -1, opacity: 0, pointerEvents: 'none' },
+});

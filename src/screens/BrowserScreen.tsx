@@ -1,0 +1,90 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Banner, IconButton, Screen, useDialogs } from '../components/ui';
+import { useServices } from '../hooks/useServices';
+import type { BrowserViewHandle } from '../platform/webViews';
+import { useTheme } from '../theme';
+
+function getUrlHost(url: string): string {
+  try {
+    return new URL(url).host;
+  } catch {
+    return '';
+  }
+}
+
+export function BrowserScreen({
+  url,
+  onBack,
+}: {
+  url: string;
+  onBack(): void;
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { BrowserView, device } = useServices().platform;
+  const { showError } = useDialogs();
+  const viewRef = useRef<BrowserViewHandle>(null);
+  const [currentUrl, setCurrentUrl] = useState(url);
+  const [isLoading, setIsLoading] = useState(true);
+  const [errorDescription, setErrorDescription] = useState<string | null>(null);
+
+  function reloadPage() {
+    setErrorDescription(null);
+    viewRef.current?.reload();
+  }
+
+  return (
+    <Screen
+      // The host is the title, so that a long URL cannot hide which site is asking for a password.
+      title={getUrlHost(currentUrl) || t('common.browser.page')}
+      subtitle={currentUrl}
+      onBack={onBack}
+      actions={
+        <>
+          {isLoading && (
+            <ActivityIndicator
+              aria-label={t('common.loading')}
+              color={colors.accent}
+            />
+          )}
+          <IconButton
+            icon={RotateCw}
+            iconSize={20}
+            label={t('common.browser.reload')}
+            onPress={reloadPage}
+          />
+          <IconButton
+            icon={ExternalLink}
+            iconSize={20}
+            label={t('common.browser.openExternally')}
+            onPress={() =>
+              device.openSystemBrowser(currentUrl).catch(showError)
+            }
+          />
+        </>
+      }
+      banner={
+        errorDescription !== null && (
+          <Banner
+            tone="danger"
+            message={t('common.browser.failed', { detail: errorDescription })}
+            action={{ label: t('common.retry'), onPress: reloadPage }}
+          />
+        )
+      }
+    >
+      <BrowserView
+        ref={viewRef}
+        url={url}
+        accessibilityLabel={t('common.browser.page')}
+        onUrlChange={setCurrentUrl}
+        onLoadingChange={setIsLoading}
+        onError={setErrorDescription}
+      />
+    </Screen>
+  );
+}
