@@ -1,4 +1,61 @@
-export const connections = {};
+export const connections = {
+  connecting: 'Connecting…',
+  reconnecting: 'Connection lost. Reconnecting, try {{attempt}} of {{total}}…',
+  connect: 'Connect',
+  serverMessage: 'Message from the server',
+  unknownKey: {
+    title: 'Trust this server?',
+    message:
+      'This is the first connection from this device. Check that the fingerprint matches the server’s.',
+    key: 'Host key',
+    hint: 'To compare, run this on the server',
+    trust: 'Trust',
+  },
+  changedKey: {
+    title: 'Host key changed',
+    warning:
+      'This is not the key you trusted. Someone may be intercepting the connection. Replace it only if you know that the server’s key was changed.',
+    trustedKey: 'Trusted key',
+    newKey: 'New key',
+    confirmationWord: 'replace',
+    confirmationLabel: 'Type “{{word}}” to confirm',
+    replace: 'Replace key',
+  },
+  password: {
+    title: 'Enter your password',
+    label: 'Password',
+    rejected: 'Wrong password or username. Try again.',
+    unencrypted:
+      'FTP is not encrypted. Anyone on the network can read this password.',
+    save: 'Save on this device',
+  },
+  changedEndpoint: {
+    title: 'Send the saved password?',
+    message:
+      'The address or protocol of this host was changed outside this device. Send the password only if you expected that.',
+    savedFor: 'Saved for',
+    current: 'Now connecting to',
+    send: 'Send password',
+    enterAnother: 'Enter another password',
+  },
+  missingKey: {
+    title: 'Choose a key',
+    message: 'This host’s key is not on this device. Keys are never synced.',
+    lost: 'That key is no longer in secure storage. Import it again or choose another.',
+    remember: 'Remember for this host',
+  },
+  challenge: {
+    title: 'Verify your login',
+    answer: 'Answer',
+    rejected: 'The server did not accept that. Try again.',
+    submit: 'Continue',
+  },
+  webApproval: {
+    title: 'Waiting for the server',
+    waiting:
+      'If the server asks you to open a link, the login continues once you approve it there.',
+  },
+};
 
 export const connectionsErrors = {
   unknownHostname:

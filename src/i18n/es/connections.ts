@@ -1,6 +1,65 @@
 import type * as en from '../en/connections';
 
-export const connections: typeof en.connections = {};
+export const connections: typeof en.connections = {
+  connecting: 'Conectando…',
+  reconnecting:
+    'Conexión perdida. Reconectando, intento {{attempt}} de {{total}}…',
+  connect: 'Conectar',
+  serverMessage: 'Mensaje del servidor',
+  unknownKey: {
+    title: '¿Confiar en este servidor?',
+    message:
+      'Es la primera conexión desde este dispositivo. Comprueba que la huella coincide con la del servidor.',
+    key: 'Clave del servidor',
+    hint: 'Para compararla, ejecuta esto en el servidor',
+    trust: 'Confiar',
+  },
+  changedKey: {
+    title: 'La clave del servidor ha cambiado',
+    warning:
+      'Esta no es la clave en la que confiaste. Alguien podría estar interceptando la conexión. Reemplázala solo si sabes que la clave del servidor se cambió.',
+    trustedKey: 'Clave de confianza',
+    newKey: 'Clave nueva',
+    confirmationWord: 'reemplazar',
+    confirmationLabel: 'Escribe «{{word}}» para confirmar',
+    replace: 'Reemplazar',
+  },
+  password: {
+    title: 'Escribe tu contraseña',
+    label: 'Contraseña',
+    rejected: 'Contraseña o usuario incorrectos. Inténtalo de nuevo.',
+    unencrypted:
+      'FTP no está cifrado. Cualquiera en la red puede leer esta contraseña.',
+    save: 'Guardar en este dispositivo',
+  },
+  changedEndpoint: {
+    title: '¿Enviar la contraseña guardada?',
+    message:
+      'La dirección o el protocolo de este servidor se cambió fuera de este dispositivo. Envía la contraseña solo si lo esperabas.',
+    savedFor: 'Guardada para',
+    current: 'Ahora se conecta a',
+    send: 'Enviar',
+    enterAnother: 'Escribir otra contraseña',
+  },
+  missingKey: {
+    title: 'Elige una clave',
+    message:
+      'La clave de este servidor no está en este dispositivo. Las claves nunca se sincronizan.',
+    lost: 'Esa clave ya no está en el almacenamiento seguro. Vuelve a importarla o elige otra.',
+    remember: 'Recordar para este servidor',
+  },
+  challenge: {
+    title: 'Verifica tu acceso',
+    answer: 'Respuesta',
+    rejected: 'El servidor no lo aceptó. Inténtalo de nuevo.',
+    submit: 'Continuar',
+  },
+  webApproval: {
+    title: 'Esperando al servidor',
+    waiting:
+      'Si el servidor te pide abrir un enlace, el inicio de sesión continúa cuando lo apruebes allí.',
+  },
+};
 
 export const connectionsErrors: typeof en.connectionsErrors = {
   unknownHostname:

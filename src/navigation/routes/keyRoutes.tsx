@@ -1,1 +1,17 @@
-export const keyRoutes = {};
+import { KeyImportScreen } from '../../screens/KeyImportScreen';
+import { SshKeysScreen } from '../../screens/SshKeysScreen';
+import { useAppNavigation } from '../useAppNavigation';
+import { useDiscardGuard } from '../useDiscardGuard';
+
+function SshKeysRoute() {
+  const { goBack, openRoute } = useAppNavigation();
+  return (
+    <SshKeysScreen onBack={goBack} onImportKey={() => openRoute('KeyImport')} />
+  );
+}
+
+function KeyImportRoute() {
+  return <KeyImportScreen {...useDiscardGuard()} />;
+}
+
+export const keyRoutes = { SshKeys: SshKeysRoute, KeyImport: KeyImportRoute };

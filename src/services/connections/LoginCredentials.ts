@@ -15,6 +15,20 @@ export interface CredentialSources {
   memory: LoginMemory;
 }
 
+/** The keys on this device that `host` is set to use, best first. */
+export function listLoginKeyIds(
+  { keys, memory }: Pick<CredentialSources, 'keys' | 'memory'>,
+  host: Host,
+): string[] {
+  const keyIds =
+    host.authMethod === 'key'
+      ? [host.keyId, memory.getHints(host.id).fallbackKeyId]
+      : [];
+  return keyIds.filter((keyId): keyId is string =>
+    Boolean(keyId && keys.collection.getRecord(keyId)),
+  );
+}
+
 /** Answers one login's questions from storage where it can, and otherwise asks the user. */
 export class LoginCredentials {
   private passwordAnswer: PromptAnswer<'password'> | null = null;
@@ -67,13 +81,14 @@ export class LoginCredentials {
   }
 
   async getPrivateKey(): Promise<string | null> {
-    const { fallbackKeyId } = this.sources.memory.getHints(this.host.id);
-    for (const keyId of [
-      this.host.keyId,
-      fallbackKeyId,
-      this.keyAnswer?.keyId,
-    ]) {
-      const privateKey = await this.loadPrivateKey(keyId);
+    const keyIds = this.keyAnswer
+      ? [this.keyAnswer.keyId]
+      : listLoginKeyIds(this.sources, this.host);
+    for (const keyId of keyIds) {
+      const privateKey = await this.sources.secrets.getSecret(
+        'privateKey',
+        keyId,
+      );
       if (privateKey) {
         return privateKey;
       }
@@ -130,14 +145,5 @@ export class LoginCredentials {
       return null;
     }
     return choice === 'sendSaved' ? { password, shouldSave: true } : undefined;
-  }
-
-  private async loadPrivateKey(
-    keyId: string | null | undefined,
-  ): Promise<string | null> {
-    const { keys, secrets } = this.sources;
-    return keyId && keys.collection.getRecord(keyId)
-      ? secrets.getSecret('privateKey', keyId)
-      : null;
   }
 }

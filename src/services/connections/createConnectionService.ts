@@ -13,7 +13,11 @@ import {
   type ConnectionDelays,
 } from './HostConnection';
 import { onAbort, type Login, type LoginRequest } from './Login';
-import { LoginCredentials, type CredentialSources } from './LoginCredentials';
+import {
+  listLoginKeyIds,
+  LoginCredentials,
+  type CredentialSources,
+} from './LoginCredentials';
 import { LoginPrompter } from './LoginPrompter';
 import { openFtpLogin } from './openFtpLogin';
 import { openSshLogin } from './openSshLogin';
@@ -171,6 +175,8 @@ export async function createConnectionService({
     retryConnection: (hostId: string): void => getConnection(hostId).retry(),
     /** Existing leases stay `closed` until a retry or a new lease. */
     disconnectHost,
+    /** The key that `host` logs in with on this device, if any. */
+    getLoginKeyId: (host: Host) => listLoginKeyIds({ keys, memory }, host)[0],
     async deleteHostData(hostId: string): Promise<void> {
       disconnectHost(hostId);
       await memory.deleteHostRecords(hostId);
