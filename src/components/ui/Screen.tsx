@@ -16,6 +16,7 @@ interface Props extends ScreenHeaderProps {
   banner?: ReactNode;
   /** Makes the children a padded, scrolling column of sections. Otherwise they fill the space above the keyboard. */
   scrollable?: boolean;
+  isHeaderHidden?: boolean;
   children: ReactNode;
 }
 
@@ -23,6 +24,7 @@ interface Props extends ScreenHeaderProps {
 export function Screen({
   banner,
   scrollable,
+  isHeaderHidden,
   children,
   ...headerProps
 }: Props) {
@@ -40,7 +42,7 @@ export function Screen({
         },
       ]}
     >
-      <ScreenHeader {...headerProps} />
+      {!isHeaderHidden && <ScreenHeader {...headerProps} />}
       {banner}
       {scrollable ? (
         <KeyboardAwareScrollView
