@@ -17,6 +17,7 @@ export function TerminalLayer({ isVisible }: { isVisible: boolean }) {
         isVisible={isVisible}
         onBack={goBack}
         onOpenUrl={openUrl}
+        onEditHost={hostId => openRoute('HostEditor', { hostId })}
         renderAccessory={tabId => (
           <SignInAccessory
             key={tabId}

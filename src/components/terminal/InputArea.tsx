@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../theme';
+import { useDialogs } from '../ui';
+import { ComposeBox } from './ComposeBox';
+import { FindBar } from './FindBar';
+import { KeyRow } from './KeyRow';
+import { SelectionBar } from './SelectionBar';
+import { usePageFocus } from './usePageFocus';
+import type { TerminalPageControls } from './useTerminalPage';
+
+export type InputMode = 'keys' | 'compose' | 'find';
+
+interface Props {
+  page: TerminalPageControls;
+  mode: InputMode;
+  isVisible: boolean;
+  isConnected: boolean;
+  onChangeMode(mode: InputMode): void;
+}
+
+/** The controls between the terminal and the keyboard, where a thumb reaches them. */
+export function InputArea({
+  page,
+  mode,
+  isVisible,
+  isConnected,
+  onChangeMode,
+}: Props) {
+  const { colors } = useTheme();
+  const { clipboard } = useServices().platform;
+  const { showError } = useDialogs();
+  const { viewState, postCommand } = page;
+  const hideKeyboard = usePageFocus(page, isVisible, mode === 'keys');
+  const [draft, setDraft] = useState('');
+  const [submittedText, setSubmittedText] = useState('');
+  const showKeys = () => onChangeMode('keys');
+  useBackButton(showKeys, isVisible && mode !== 'keys');
+
+  function pasteClipboard(): void {
+    clipboard
+      .readText()
+      .then(
+        text => postCommand({ type: 'pasteText', text, isConfirmed: false }),
+        showError,
+      );
+  }
+
+  function submitDraft(shouldRun: boolean): void {
+    postCommand({ type: 'submitText', text: draft, shouldRun });
+    setSubmittedText(draft);
+    setDraft('');
+    if (!shouldRun) {
+      showKeys();
+    }
+  }
+
+  return (
+    <View style={[styles.area, { borderColor: colors.hairline }]}>
+      <View aria-hidden={viewState.hasSelection}>
+        {mode === 'keys' && (
+          <KeyRow
+            page={page}
+            isConnected={isConnected}
+            onPaste={pasteClipboard}
+            onCompose={() => onChangeMode('compose')}
+            onHideKeyboard={hideKeyboard}
+          />
+        )}
+        {mode === 'compose' && (
+          <ComposeBox
+            text={draft}
+            previousText={submittedText}
+            isConnected={isConnected}
+            onChangeText={setDraft}
+            onSubmit={submitDraft}
+            onClose={showKeys}
+          />
+        )}
+        {mode === 'find' && <FindBar page={page} onClose={showKeys} />}
+      </View>
+      {viewState.hasSelection && (
+        <SelectionBar
+          postCommand={postCommand}
+          isConnected={isConnected}
+          onPaste={pasteClipboard}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { borderTopWidth: StyleSheet.hairlineWidth },
+});

@@ -1,0 +1,81 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Power from 'lucide-react-native/icons/power';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
+import { translateError } from '../../i18n/translateError';
+import type { TerminalTab } from '../../terminal/types';
+import { Banner, useDialogs } from '../ui';
+
+/** Says why the tab takes no input, or else shows its notice. The scrollback stays readable. */
+export function TabBanner({ tab }: { tab: TerminalTab }) {
+  const { t } = useTranslation();
+  const { terminal } = useServices();
+  const { showError } = useDialogs();
+  const { id, status, notice } = tab;
+
+  switch (status.state) {
+    case 'connecting':
+      return (
+        <Banner
+          isBusy
+          tone="warning"
+          message={t('terminal.states.connecting')}
+        />
+      );
+    case 'reconnecting':
+      return (
+        <Banner
+          isBusy
+          tone="warning"
+          message={t('terminal.status.reconnecting', {
+            attempt: status.attempt,
+          })}
+        />
+      );
+    case 'failed':
+      return (
+        <Banner
+          tone="danger"
+          icon={CircleAlert}
+          message={translateError(t, status.error)}
+          action={{
+            label: t('common.retry'),
+            onPress: () => terminal.retryTab(id),
+          }}
+        />
+      );
+    case 'ended':
+      return (
+        <Banner
+          icon={Power}
+          message={
+            status.exitCode
+              ? t('terminal.status.endedWithCode', {
+                  exitCode: status.exitCode,
+                })
+              : t('terminal.status.ended')
+          }
+          action={{
+            label: t('terminal.status.restart'),
+            onPress: () => terminal.restartTab(id),
+          }}
+        />
+      );
+  }
+
+  const isOffer = notice === 'offerKeepRunning';
+  const acceptOffer = {
+    label: t('shells.keepRunning'),
+    onPress: () => terminal.acceptKeepRunning(id).catch(showError),
+  };
+  return (
+    notice && (
+      <Banner
+        tone={isOffer ? 'accent' : 'warning'}
+        message={t(`shells.notices.${notice}`)}
+        action={isOffer ? acceptOffer : undefined}
+        onDismiss={() => terminal.dismissNotice(id)}
+      />
+    )
+  );
+}
