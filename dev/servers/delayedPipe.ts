@@ -36,7 +36,7 @@ export function createDelayedPipe(
   let queuedBytes = 0;
   let linkIdleAt = 0;
   let isSuspended = false;
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   function flushQueue(): void {
     clearTimeout(timer);

@@ -1,0 +1,16 @@
+import type { SeedHost } from './SeedHost';
+
+export const CONFIG_PATH = '/config.json';
+export const BUILD_EVENTS_PATH = '/builds';
+
+/** With this URL fragment, the page waits for `window.paguroDev.launch()`. */
+export const PAUSED_FRAGMENT = '#paused';
+
+/** What the preview's server tells the page. */
+export interface PreviewConfig {
+  /** Names the browser databases, so that each profile is a separate installation. */
+  profile: string;
+  /** Saved on the first launch. */
+  practiceHosts?: SeedHost[];
+  reloadsOnBuild?: boolean;
+}

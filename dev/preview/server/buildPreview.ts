@@ -1,0 +1,41 @@
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import path from 'node:path';
+import type { Rolldown } from 'vite';
+import { CACHE_DIRECTORY, createViteConfig } from './viteConfig';
+
+/** Lasts as long as the process, so that concurrent runs do not replace each other's bundle. */
+export function createBuildDirectory(): string {
+  mkdirSync(CACHE_DIRECTORY, { recursive: true });
+  const directory = mkdtempSync(path.join(CACHE_DIRECTORY, 'preview-'));
+  process.on('exit', () => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+}
+
+export async function buildPreview(buildDirectory: string): Promise<void> {
+  const { build } = await import('vite');
+  await build(createViteConfig(buildDirectory));
+}
+
+/** Rebuilds when a source file changes. Resolves after the first build, or rejects if it fails. */
+export async function watchPreview(
+  buildDirectory: string,
+  onBuild: () => void,
+): Promise<{ stop(): Promise<void> }> {
+  const { build, mergeConfig } = await import('vite');
+  const watcher = (await build(
+    mergeConfig(createViteConfig(buildDirectory), {
+      build: { watch: {}, sourcemap: true },
+    }),
+  )) as Rolldown.RolldownWatcher;
+  await new Promise<void>((resolve, reject) => {
+    watcher.on('event', event => {
+      if (event.code === 'BUNDLE_END') {
+        onBuild();
+        resolve();
+      } else if (event.code === 'ERROR') {
+        reject(new Error('The preview did not build'));
+      }
+    });
+  });
+  return { stop: () => watcher.close() };
+}
