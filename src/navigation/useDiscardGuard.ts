@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../components/ui';
 
 /** Props for a form screen. Leaving a dirty form asks first, except through `onDone`. */
-export function useDiscardGuard() {
+export function useDiscardGuard(message?: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
@@ -16,7 +16,7 @@ export function useDiscardGuard() {
       isDoneRef.current ||
       (await confirmAction({
         title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
+        message: message ?? t('common.discardMessage'),
         confirmLabel: t('common.discard'),
         cancelLabel: t('common.keepEditing'),
         isDestructive: true,
