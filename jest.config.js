@@ -3,6 +3,8 @@ const defineProject = name => ({
   testEnvironment: 'node',
   roots: ['<rootDir>/__tests__'],
   testMatch: [`**/__tests__/${name}/**/*.test.ts`],
+  // These packages ship only ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!(iconv-lite|marked)/)'],
   transform: {
     '\\.[jt]s$': [
       'babel-jest',

@@ -113,6 +113,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: spacing.xl,
   },
-  heading: { paddingHorizontal: spacing.md, paddingTop: spacing.xxl },
-  emptyMessage: { paddingHorizontal: spacing.lg },
+  heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.xxl },
+  emptyMessage: { paddingHorizontal: spacing.xl },
 });

@@ -82,7 +82,7 @@ export const hosts = {
     key: 'Key',
     passwordHint: 'Leave it empty to be asked when you connect.',
     savedPasswordHint: 'Saved on this device. Type a new one to replace it.',
-    forgetPassword: 'Forget it',
+    forgetPassword: 'Remove from this device',
     forgetPasswordTitle: 'Forget the saved password?',
     forgetPasswordMessage: 'You will be asked for it when you connect.',
     forget: 'Forget',

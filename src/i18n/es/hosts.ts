@@ -87,7 +87,7 @@ export const hosts: typeof en.hosts = {
     passwordHint: 'Déjala vacía para que se te pida al conectar.',
     savedPasswordHint:
       'Guardada en este dispositivo. Escribe otra para sustituirla.',
-    forgetPassword: 'Olvidarla',
+    forgetPassword: 'Quitar de este dispositivo',
     forgetPasswordTitle: '¿Olvidar la contraseña guardada?',
     forgetPasswordMessage: 'Se te pedirá al conectar.',
     forget: 'Olvidar',
