@@ -69,10 +69,9 @@ export async function openForward(
   );
 
   return {
-    close: () =>
-      new Promise(resolve => {
-        server.close(() => resolve());
-        sockets.forEach(socket => socket.destroy());
-      }),
+    async close() {
+      server.close();
+      sockets.forEach(socket => socket.destroy());
+    },
   };
 }
