@@ -8,7 +8,9 @@ import { normalizeHostname } from '../../src/utils/fieldSchemas';
 const URL_VARIABLES = { postgres: 'DATABASE_URL', mysql: 'MYSQL_URL' };
 
 /** Parses the engine's environment variable. Returns `null` if it is not set. */
-export function readDatabaseUrl(engine: DatabaseEngine): DatabaseOptions | null {
+export function readDatabaseUrl(
+  engine: DatabaseEngine,
+): DatabaseOptions | null {
   const variable = URL_VARIABLES[engine];
   const text = process.env[variable];
   if (!text) {

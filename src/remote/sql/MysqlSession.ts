@@ -155,7 +155,7 @@ export class MysqlSession implements DriverSession {
       this.connection
         .query(statement.text)
         .on('fields', handleFields)
-        .on('result', row =>
+        .on('result', (row: unknown) =>
           Array.isArray(row)
             ? handleRow(row)
             : handleHeader(row as ResultSetHeader),

@@ -28,6 +28,7 @@ export function parseUptime(text: string): number | null {
 
 /** Reads /proc/loadavg or the output of `uptime`. */
 export function parseLoadAverages(text: string): number[] {
-  const match = PROC_LOAD_AVERAGES.exec(text) ?? UPTIME_LOAD_AVERAGES.exec(text);
+  const match =
+    PROC_LOAD_AVERAGES.exec(text) ?? UPTIME_LOAD_AVERAGES.exec(text);
   return match?.slice(1).map(Number) ?? [];
 }

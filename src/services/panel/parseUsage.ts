@@ -59,7 +59,8 @@ export function parseDisks(text: string): DiskUsage[] {
     const isHidden =
       SYSTEM_MOUNT_POINT.test(mountPoint) ||
       (VIRTUAL_FILE_SYSTEM.test(device) && mountPoint !== '/');
-    const knownLength = disksByDevice.get(device)?.mountPoint.length ?? Infinity;
+    const knownLength =
+      disksByDevice.get(device)?.mountPoint.length ?? Infinity;
     if (usableBlockCount > 0 && !isHidden && mountPoint.length < knownLength) {
       disksByDevice.set(device, {
         mountPoint,

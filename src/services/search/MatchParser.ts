@@ -1,0 +1,87 @@
+import type { SearchMatch } from './types';
+
+/** grep prints the whole line of a minified file. */
+const MAX_TEXT_LENGTH = 2_000;
+
+const HEADER = /([^\0]*)\0(nul|colon)\0/y;
+const LOCATION_PATTERNS = {
+  nul: /^\.\/([^\0]+)\0(\d+):/gm,
+  colon: /^\.\/([^]+?):(\d+):/gm,
+};
+/** ripgrep prints this line among the matches, with no NUL after the path. */
+const BINARY_FILE_NOTICE = /^[^]*\(found "\\0" byte around offset \d+\)\n\.\//;
+
+/** Reads the search command's output, in chunks that can end anywhere. */
+export class MatchParser {
+  directory = '';
+  readonly matches: SearchMatch[] = [];
+  private readonly decoder = new TextDecoder();
+  private locationPattern: RegExp | null = null;
+  /** The match whose text is being read. */
+  private pendingMatch: SearchMatch | null = null;
+  private buffer = '';
+  private offset = 0;
+
+  pushChunk(chunk: Uint8Array): void {
+    this.buffer =
+      this.buffer.slice(this.offset) +
+      this.decoder.decode(chunk, { stream: true });
+    this.offset = 0;
+    while (this.readNextPart()) {}
+  }
+
+  /** Returns `false` when it needs more input. */
+  private readNextPart(): boolean {
+    if (!this.locationPattern) {
+      return this.readHeader();
+    }
+    return this.pendingMatch
+      ? this.readText(this.pendingMatch)
+      : this.readLocation(this.locationPattern);
+  }
+
+  private consumePattern(pattern: RegExp): string[] {
+    pattern.lastIndex = this.offset;
+    const groups = pattern.exec(this.buffer)?.slice(1);
+    this.offset = groups ? pattern.lastIndex : this.offset;
+    return groups ?? [];
+  }
+
+  private readHeader(): boolean {
+    const [directory = '', separator] = this.consumePattern(HEADER);
+    if (separator === 'nul' || separator === 'colon') {
+      this.directory = directory;
+      this.locationPattern = LOCATION_PATTERNS[separator];
+    }
+    return this.locationPattern !== null;
+  }
+
+  private readLocation(pattern: RegExp): boolean {
+    const [path, line] = this.consumePattern(pattern);
+    if (path) {
+      this.pendingMatch = {
+        path: path.replace(BINARY_FILE_NOTICE, ''),
+        line: Number(line),
+        text: '',
+      };
+    }
+    return this.pendingMatch !== null;
+  }
+
+  private readText(match: SearchMatch): boolean {
+    const newlineIndex = this.buffer.indexOf('\n', this.offset);
+    const endIndex = newlineIndex < 0 ? this.buffer.length : newlineIndex + 1;
+    const text = match.text + this.buffer.slice(this.offset, endIndex);
+    match.text = text.slice(0, MAX_TEXT_LENGTH);
+    this.offset = endIndex;
+    if (newlineIndex < 0) {
+      return false;
+    }
+    this.pendingMatch = null;
+    // BusyBox's grep cannot exclude a directory.
+    if (!`/${match.path}`.includes('/.git/')) {
+      this.matches.push({ ...match, text: match.text.trim() });
+    }
+    return true;
+  }
+}
