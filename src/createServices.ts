@@ -1,13 +1,17 @@
 import type { Platform } from './platform/Platform';
 import { createConnectionService } from './services/connections/createConnectionService';
+import { createDatabaseService } from './services/databases/createDatabaseService';
+import { createGitService } from './services/git/createGitService';
 import { createGroupService } from './services/hosts/createGroupService';
 import { createHostService } from './services/hosts/createHostService';
 import { createKeyService } from './services/keys/createKeyService';
 import { createLockService } from './services/lock/createLockService';
 import { createPlanService } from './services/plan/createPlanService';
+import { createProjectService } from './services/projects/createProjectService';
 import { createSessionService } from './services/sessions/createSessionService';
 import { createSettingsService } from './services/settings/createSettingsService';
 import { createStorageService } from './services/storage/createStorageService';
+import { createTunnelService } from './services/tunnels/createTunnelService';
 import { createTerminalService } from './terminal/createTerminalService';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
@@ -49,13 +53,29 @@ async function createCoreServices(platform: Platform) {
 
 export async function createServices(platform: Platform) {
   const core = await createCoreServices(platform);
-  const [terminal] = await Promise.all([createTerminalService(core)]);
+  const [terminal, projects, git, databases, tunnels] = await Promise.all([
+    createTerminalService(core),
+    createProjectService(core),
+    createGitService(core),
+    createDatabaseService(core),
+    createTunnelService(core),
+  ]);
 
   // Connections are last, because the others clean up on the server.
-  for (const service of [terminal, core.connections]) {
+  for (const service of [
+    terminal,
+    projects,
+    git,
+    databases,
+    tunnels,
+    core.connections,
+  ]) {
     core.hosts.registerCleanup(service.deleteHostData);
   }
-  const sessions = createSessionService([terminal.sessionSource]);
+  const sessions = createSessionService([
+    terminal.sessionSource,
+    tunnels.sessionSource,
+  ]);
 
-  return { ...core, terminal, sessions };
+  return { ...core, terminal, projects, git, databases, tunnels, sessions };
 }
