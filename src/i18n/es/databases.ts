@@ -30,14 +30,16 @@ export const databases: typeof en.databases = {
   run: 'Ejecutar',
   idleTitle: 'Ejecuta una consulta',
   idleMessage: 'Aquí aparecen sus primeras {{count}} filas.',
-  noStatements: 'No había ninguna sentencia que ejecutar.',
   activities: {
     connecting: 'Conectando con la base de datos…',
     running: 'Ejecutando…',
     cancelling: 'Cancelando…',
   },
-  result: 'Resultado',
-  resultOption: '{{number}} de {{total}}: {{command}}',
+  results: 'Resultados',
+  result: 'Resultado {{number}} de {{total}}',
+  rows: 'Filas',
+  row: 'Fila {{number}}',
+  copyValue: 'Copiar {{name}}',
   partialRun_one: 'Se ejecutó {{count}} sentencia anterior.',
   partialRun_other: 'Se ejecutaron {{count}} sentencias anteriores.',
   rowCount_one: '{{count}} fila',
@@ -45,11 +47,10 @@ export const databases: typeof en.databases = {
   affectedRowCount_one: '{{count}} fila afectada',
   affectedRowCount_other: '{{count}} filas afectadas',
   succeeded: '{{command}} se completó',
-  duration: '{{value}} ms',
   truncated: 'Truncado: solo se muestran las primeras {{count}} filas.',
   clipped: 'Los valores de más de {{limit}} caracteres aparecen recortados.',
   inTransaction:
-    'Hay una transacción abierta. Ejecuta COMMIT para conservar sus cambios.',
+    'Hay una transacción abierta. Termínala con COMMIT o ROLLBACK.',
   leaveTransaction: 'Hay una transacción abierta. Si sales, se revierte.',
   lostState: {
     session:

@@ -78,6 +78,10 @@ export class CappedQuery implements Submittable {
     if (affectedRowCount) {
       this.result.affectedRowCount = Number(affectedRowCount);
     }
+    // This is also the answer to COMMIT in a transaction that has failed.
+    if (text === 'ROLLBACK') {
+      this.result.command = text;
+    }
     this.advancePhase(connection);
   }
 

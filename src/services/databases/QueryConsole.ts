@@ -9,8 +9,6 @@ import type { DraftKey, DraftStore } from '../drafts/createDraftStore';
 
 export interface ConsoleState extends QueryOutcome {
   activity: 'idle' | 'connecting' | 'running' | 'cancelling';
-  /** `null` until a query has run. */
-  durationMs: number | null;
   /** What ended with a connection that dropped. */
   lostState: 'session' | 'transaction' | null;
 }
@@ -23,7 +21,6 @@ const INITIAL_STATE: ConsoleState = {
   results: [],
   error: null,
   isInTransaction: false,
-  durationMs: null,
   lostState: null,
 };
 
@@ -104,9 +101,7 @@ export class QueryConsole {
       return;
     }
     this.store.setState({ activity: 'running' });
-    const startedAt = Date.now();
-    const outcome = await client.runQuery(sql);
-    this.store.setState({ ...outcome, durationMs: Date.now() - startedAt });
+    this.store.setState(await client.runQuery(sql));
   }
 
   private async connect(): Promise<DatabaseClient> {

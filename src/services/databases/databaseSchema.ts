@@ -44,6 +44,20 @@ export const DEFAULT_DATABASE_PORTS: Record<DatabaseEngine, number> = {
   mysql: 3306,
 };
 
+export function createDatabaseFormValues(
+  connection: DatabaseConnection | undefined,
+): z.input<typeof databaseFormSchema> {
+  return {
+    engine: connection?.engine ?? 'postgres',
+    hostname: connection?.hostname ?? '127.0.0.1',
+    port: String(connection?.port ?? DEFAULT_DATABASE_PORTS.postgres),
+    database: connection?.database ?? '',
+    username: connection?.username ?? '',
+    password: '',
+    viaTunnel: connection?.viaTunnel ?? true,
+  };
+}
+
 export function getConnectionName(connection: DatabaseConnection): string {
   return connection.database || connection.username;
 }

@@ -1,3 +1,4 @@
+import { parseDiffLines } from '../../utils/diffLines';
 import type { ConnectionLease, RemoteCommand } from '../connections/types';
 import { parseStatus } from './parseStatus';
 import { classifyGitFailure, runGit, UNESCAPE_PATHS_SCRIPT } from './runGit';
@@ -66,17 +67,18 @@ export async function fetchGitStatus(
   };
 }
 
-export function fetchGitDiff(
+export async function fetchGitDiff(
   lease: ConnectionLease,
   rootDirectory: string,
   { kind, area, escapedPaths }: GitChange,
   signal?: AbortSignal,
 ): Promise<GitDiff> {
   const script = DIFF_SCRIPTS[kind === 'untracked' ? kind : area];
-  return readLimitedOutput(
+  const { text, isTruncated } = await readLimitedOutput(
     lease,
     rootDirectory,
     { script: `${UNESCAPE_PATHS_SCRIPT}\n${script}`, args: escapedPaths },
     signal,
   );
+  return { lines: parseDiffLines(text), isTruncated };
 }

@@ -1,3 +1,5 @@
+import type { DiffLine } from '../../utils/diffLines';
+
 export type ChangeArea = 'conflicted' | 'staged' | 'unstaged';
 export type ChangeKind =
   'added' | 'modified' | 'deleted' | 'renamed' | 'untracked' | 'conflicted';
@@ -33,7 +35,7 @@ export interface GitStatus extends BranchStatus {
 }
 
 export interface GitDiff {
-  text: string;
+  lines: DiffLine[];
   isTruncated: boolean;
 }
 
