@@ -20,6 +20,7 @@ export const files = {
   useFolder: 'Use this folder',
   noSubfolders: 'There are no folders in here.',
   add: 'Add',
+  addFirst: 'Add a file',
   newFile: 'New file',
   newFolder: 'New folder',
   upload: 'Upload',

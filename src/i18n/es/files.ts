@@ -23,6 +23,7 @@ export const files: typeof en.files = {
   useFolder: 'Usar esta carpeta',
   noSubfolders: 'Aquí no hay carpetas.',
   add: 'Añadir',
+  addFirst: 'Añadir un archivo',
   newFile: 'Nuevo archivo',
   newFolder: 'Nueva carpeta',
   upload: 'Subir',

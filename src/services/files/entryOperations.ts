@@ -1,0 +1,68 @@
+import type {
+  DirectoryEntry,
+  RemoteFileSystem,
+} from '../../platform/remote/fileSystem';
+import { AppError, hasErrorCode } from '../../utils/errors';
+import { getBaseName, isEntryName, joinPath } from '../../utils/remotePath';
+
+/** Deletions in flight at once, so that a directory does not cost a round trip per file. */
+const DELETE_BATCH_SIZE = 64;
+
+/** The path in `directory` for a name that a user typed. */
+export function parseEntryName(directory: string, text: string): string {
+  const name = text.trim();
+  if (name === '') {
+    throw new AppError('fileNameRequired', 'name is empty');
+  }
+  if (!isEntryName(name) || /[\r\n]/.test(name)) {
+    throw new AppError('fileNameInvalid', 'name is not a single path segment');
+  }
+  return joinPath(directory, name);
+}
+
+export async function requireFreePath(
+  fileSystem: RemoteFileSystem,
+  path: string,
+): Promise<void> {
+  if ((await fileSystem.getEntryType(path)) !== null) {
+    throw new AppError('remoteNameTaken', 'path exists', {
+      name: getBaseName(path),
+    });
+  }
+}
+
+/** Whether the server declined a request, as opposed to failing in the middle of it. */
+export function isRefusal(error: unknown): boolean {
+  return hasErrorCode(
+    error,
+    'remotePermissionDenied',
+    'remoteOperationRefused',
+    'sftpRequestUnsupported',
+  );
+}
+
+const isRealDirectory = (entry: DirectoryEntry) =>
+  entry.type === 'directory' && !entry.isLink;
+
+/** Deletes a file, a link, or a directory with its contents. It never follows a link. */
+export async function deleteRecursively(
+  fileSystem: RemoteFileSystem,
+  path: string,
+): Promise<void> {
+  if ((await fileSystem.getEntryType(path)) !== 'directory') {
+    return fileSystem.deleteFile(path);
+  }
+  const entries = await fileSystem.listDirectory(path);
+  const files = entries.filter(entry => !isRealDirectory(entry));
+  while (files.length > 0) {
+    await Promise.all(
+      files
+        .splice(0, DELETE_BATCH_SIZE)
+        .map(file => fileSystem.deleteFile(joinPath(path, file.name))),
+    );
+  }
+  for (const directory of entries.filter(isRealDirectory)) {
+    await deleteRecursively(fileSystem, joinPath(path, directory.name));
+  }
+  await fileSystem.deleteEmptyDirectory(path);
+}
