@@ -1,6 +1,8 @@
 import type { Platform } from './platform/Platform';
 import { createConnectionService } from './services/connections/createConnectionService';
 import { createDatabaseService } from './services/databases/createDatabaseService';
+import { createEditorService } from './services/editor/createEditorService';
+import { createFileService } from './services/files/createFileService';
 import { createGitService } from './services/git/createGitService';
 import { createGroupService } from './services/hosts/createGroupService';
 import { createHostService } from './services/hosts/createHostService';
@@ -10,6 +12,7 @@ import { createPlanService } from './services/plan/createPlanService';
 import { createProjectService } from './services/projects/createProjectService';
 import { createSessionService } from './services/sessions/createSessionService';
 import { createSettingsService } from './services/settings/createSettingsService';
+import { createSnippetService } from './services/snippets/createSnippetService';
 import { createStorageService } from './services/storage/createStorageService';
 import { createTunnelService } from './services/tunnels/createTunnelService';
 import { createTerminalService } from './terminal/createTerminalService';
@@ -53,13 +56,17 @@ async function createCoreServices(platform: Platform) {
 
 export async function createServices(platform: Platform) {
   const core = await createCoreServices(platform);
-  const [terminal, projects, git, databases, tunnels] = await Promise.all([
-    createTerminalService(core),
-    createProjectService(core),
-    createGitService(core),
-    createDatabaseService(core),
-    createTunnelService(core),
-  ]);
+  const [terminal, projects, git, databases, tunnels, files, snippets] =
+    await Promise.all([
+      createTerminalService(core),
+      createProjectService(core),
+      createGitService(core),
+      createDatabaseService(core),
+      createTunnelService(core),
+      createFileService(core),
+      createSnippetService(core),
+    ]);
+  const editor = await createEditorService({ ...core, files });
 
   // Connections are last, because the others clean up on the server.
   for (const service of [
@@ -68,14 +75,29 @@ export async function createServices(platform: Platform) {
     git,
     databases,
     tunnels,
+    editor,
+    files,
     core.connections,
   ]) {
     core.hosts.registerCleanup(service.deleteHostData);
   }
   const sessions = createSessionService([
     terminal.sessionSource,
+    files.sessionSource,
+    editor.sessionSource,
     tunnels.sessionSource,
   ]);
 
-  return { ...core, terminal, projects, git, databases, tunnels, sessions };
+  return {
+    ...core,
+    terminal,
+    projects,
+    git,
+    databases,
+    tunnels,
+    files,
+    snippets,
+    editor,
+    sessions,
+  };
 }
