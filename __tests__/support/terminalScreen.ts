@@ -40,6 +40,19 @@ export function getTerminalScreen(page: Page) {
     tapButton: (name: string) =>
       page.getByRole('button', { name, exact: true }).tap(),
 
+    /** Needs a visible cursor, whose width is that of a cell. */
+    async getCellCenter(rowIndex: number, columnIndex: number) {
+      const row = await rows.nth(rowIndex).boundingBox();
+      const cellWidth = await input.evaluate(
+        () =>
+          document.querySelector('.xterm-cursor').getBoundingClientRect().width,
+      );
+      return {
+        x: row.x + (columnIndex + 0.5) * cellWidth,
+        y: row.y + row.height / 2,
+      };
+    },
+
     /** Starts a raw reader after printing `modes`, and returns a function that reads what it received. */
     async recordInput(server: SshServer, modes = '') {
       await runCommand(

@@ -48,6 +48,7 @@ export function createLayout(terminal: Terminal, container: HTMLElement) {
       theme,
       fontFamily,
       fontSize,
+      minimumContrastRatio: appearance.minimumContrastRatio,
       screenReaderMode: appearance.isScreenReaderEnabled,
     };
     fitGrid();

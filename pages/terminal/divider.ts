@@ -24,5 +24,5 @@ export function buildDivider(terminal: Terminal, label: string): string {
   }
   const moveCursor = usedRowCount > 0 ? `\x1b[${usedRowCount}H\r\n` : '\x1b[H';
   const rule = `── ${label} `.padEnd(terminal.cols, '─');
-  return `${moveCursor}\x1b[90m${rule}\x1b[0m\r\n`;
+  return `${moveCursor}\x1b[37m${rule}\x1b[0m\r\n`;
 }

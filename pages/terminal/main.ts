@@ -25,8 +25,6 @@ const terminal = new Terminal({
   // Unicode 11 widths and search decorations are proposed API.
   allowProposedApi: true,
   scrollback: SCROLLBACK_LINE_COUNT,
-  // Programs choose colors for a dark background, which can be illegible on the light theme.
-  minimumContrastRatio: 4.5,
   // Also the scrollbar's width, whose default of 14 would cost a phone a column.
   overviewRuler: { width: 5 },
 });

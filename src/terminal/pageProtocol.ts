@@ -41,6 +41,7 @@ export type Modifiers = Record<ModifierName, ModifierState>;
 export interface PageAppearance {
   /** xterm.js's `ITheme`. */
   theme: Record<string, string> & { background: string; foreground: string };
+  minimumContrastRatio: number;
   accentColor: string;
   matchColor: string;
   fontFamily: string;

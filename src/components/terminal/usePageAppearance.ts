@@ -6,7 +6,7 @@ import { MONOSPACE_FONT, useTheme } from '../../theme';
 
 export function usePageAppearance(fontSize: number): PageAppearance {
   const { t } = useTranslation();
-  const { ansi, code, colors } = useTheme();
+  const { ansi, code, colors, scheme } = useTheme();
   const isScreenReaderEnabled = false;
 
   return useMemo(
@@ -20,6 +20,8 @@ export function usePageAppearance(fontSize: number): PageAppearance {
         selectionBackground: code.selection,
         overviewRulerBorder: code.background,
       },
+      // Programs choose colors for a dark background, which can be illegible on white.
+      minimumContrastRatio: scheme === 'light' ? 4.5 : 1,
       accentColor: colors.accent,
       matchColor: colord(code.background).mix(colors.warning, 0.35).toHex(),
       fontFamily: MONOSPACE_FONT,
@@ -27,6 +29,6 @@ export function usePageAppearance(fontSize: number): PageAppearance {
       inputLabel: t('terminal.input'),
       isScreenReaderEnabled,
     }),
-    [ansi, code, colors, fontSize, isScreenReaderEnabled, t],
+    [ansi, code, colors, scheme, fontSize, isScreenReaderEnabled, t],
   );
 }

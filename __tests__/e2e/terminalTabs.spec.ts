@@ -1,0 +1,99 @@
+import { expect, test } from '../support/terminalFixtures';
+import { getTerminalScreen, openTerminal } from '../support/terminalScreen';
+
+test('keeps shells on several hosts at once', async ({
+  page,
+  openApp,
+  startServer,
+}) => {
+  await openApp({
+    hosts: [
+      { name: 'Web', server: await startServer({ prompt: 'web$ ' }) },
+      { name: 'Database', server: await startServer({ prompt: 'db$ ' }) },
+    ],
+  });
+  const terminal = await openTerminal(page, 'Web');
+  await terminal.typeText('unfinished');
+  await terminal.tapButton('Back');
+  await openTerminal(page, 'Database');
+  await terminal.typeText('other');
+  await terminal.waitForText(/db\$ other$/);
+
+  await page.getByRole('tab', { name: 'Web' }).tap();
+  await terminal.typeText(' line');
+  await terminal.waitForText(/web\$ unfinished line$/);
+});
+
+test('marks a hidden tab that has new output', async ({ page, terminal }) => {
+  await terminal.runCommand(
+    'until [ -e ~/go ]; do sleep 0.1; done; echo WO""KE',
+  );
+  await terminal.tapButton('New tab');
+  await terminal.waitForPrompt();
+  await terminal.runCommand('touch ~/go');
+
+  const firstTab = page.getByRole('tab', { name: 'Practice', exact: true });
+  await expect(firstTab.getByLabel('New output')).toBeVisible();
+  await firstTab.tap();
+  await terminal.waitForText('WOKE');
+  await expect(firstTab.getByLabel('New output')).toBeHidden();
+});
+
+test('recovers from a killed WebView without answering old queries', async ({
+  app,
+  terminal,
+  sshServer,
+}) => {
+  const readInput = await terminal.recordInput(sshServer, '\\e[5n');
+  await expect.poll(readInput).toBe('\x1b[0n');
+  await app.controls.terminatePageViews();
+  await terminal.waitForText('RECORDING');
+  await terminal.typeText('x');
+  await expect.poll(readInput).toBe('\x1b[0nx');
+});
+
+test('keeps the screen awake only while it is shown', async ({
+  app,
+  terminal,
+}) => {
+  expect(await app.controls.isKeepAwakeEnabled()).toBe(true);
+  await terminal.tapButton('Back');
+  await expect.poll(() => app.controls.isKeepAwakeEnabled()).toBe(false);
+});
+
+test('restarts an ended shell under a divider', async ({ page, terminal }) => {
+  await terminal.runCommand('exit 3');
+  await expect(page.getByText('ended with exit code 3')).toBeVisible();
+  await terminal.tapButton('Restart');
+  await terminal.waitForText(/exit 3[^]*── New shell[^]*\$$/);
+});
+
+test('returns to Hosts when the last tab is closed', async ({
+  page,
+  terminal,
+}) => {
+  await terminal.tapButton('Terminal options');
+  await terminal.tapButton('Close tab');
+  await terminal.tapButton('Close');
+  await expect(
+    page.getByRole('heading', { name: 'Hosts' }).first(),
+  ).toBeVisible();
+});
+
+test('retries a first connection that was refused', async ({
+  page,
+  openApp,
+  sshServer,
+  startProxy,
+}) => {
+  const proxy = await startProxy({ targetPort: sshServer.port });
+  await openApp({ hosts: [{ server: sshServer, port: proxy.port }] });
+  await proxy.refuse();
+  const terminal = getTerminalScreen(page);
+  await terminal.tapButton('Terminal');
+  await expect(page.getByText('Could not open a terminal')).toBeVisible();
+
+  await proxy.restore();
+  await terminal.tapButton('Retry');
+  await terminal.waitForPrompt();
+});
