@@ -166,10 +166,10 @@ export class TabSession {
   }
 
   private ensureRecord() {
-    if (this.record) {
+    if (this.record?.state === 'running') {
       return { record: this.record };
     }
-    this.record = { ...this.definition, id: createId(), state: 'starting' };
+    this.record ??= { ...this.definition, id: createId(), state: 'starting' };
     const recordSaved = this.dependencies.registry.addShell(this.record);
     return { record: this.record, recordSaved };
   }
@@ -177,10 +177,13 @@ export class TabSession {
   private handleShellStart(isResumed: boolean): void {
     const { registry, updateTab } = this.dependencies;
     this.isShellStarted = true;
-    this.hasHadShell = true;
     if (!isResumed || this.record?.state === 'starting') {
       this.view.output.writeDivider();
     }
+    if (!isResumed && !this.hasHadShell && this.definition.number === 1) {
+      this.view.output.writeBanner(this.lease?.getLoginBanner() ?? '');
+    }
+    this.hasHadShell = true;
     if (this.record?.state === 'starting') {
       this.record = { ...this.record, state: 'running' };
       registry.markRunning(this.record);

@@ -54,6 +54,14 @@ export class TabOutput {
     this.flushBuffer();
   }
 
+  writeBanner(banner: string): void {
+    if (banner.trim()) {
+      this.writeOutput(
+        encodeUtf8(`${banner.trimEnd()}\n`.replace(/\n/g, '\r\n')),
+      );
+    }
+  }
+
   /** Separates a new shell from the output of earlier ones, if there is any. */
   writeDivider(): void {
     if (this.buffer.byteCount > 0) {

@@ -43,8 +43,10 @@ export async function createShellRegistry({
   async function runTermination({ id, hostId }: ShellRecord): Promise<void> {
     const lease = connections.acquireLease(hostId, { interactive: false });
     try {
-      await lease.runCommand(buildTerminateCommand(id));
-      await collection.deleteRecord(id);
+      const { exitCode } = await lease.runCommand(buildTerminateCommand(id));
+      if (exitCode === 0) {
+        await collection.deleteRecord(id);
+      }
     } catch {
       // The record remains, so the next connection to the host repeats the attempt.
     } finally {

@@ -21,10 +21,24 @@ const EXTEND_PATH = `command -v tmux >/dev/null ||
 
 /**
  * tmux stops reading from the pane while all of its clients are blocked, as the client of a dead
- * connection is. This second client receives no output, so it never blocks.
+ * connection is. This second client receives no output, so it never blocks. Its stdin is a FIFO
+ * that never ends.
+ *
+ * It also holds the pane's terminal open. Otherwise a tmux built with libutempter sees the hangup
+ * first, loses SIGCHLD while it updates utmp, and never runs the `pane-died` hook.
  */
-const ATTACH_IDLE_CLIENT =
-  'TMUX= tmux -S #{socket_path} -C attach-session -f no-output,ignore-size >/dev/null 2>&1 || true';
+const ATTACH_IDLE_CLIENT = `(exec 3>#{pane_tty}; mkfifo #{socket_path}.in && exec <>#{socket_path}.in && rm #{socket_path}.in
+TMUX= exec tmux -NS #{socket_path} -C attach-session -f no-output,ignore-size) >/dev/null 2>&1 || true`;
+
+/**
+ * The client of a dead connection has unsent output, so it neither detaches nor lets the server
+ * exit. The loop waits for it to go: tmux 3.3 crashes if a client leaves while another connects.
+ */
+const KILL_STALE_CLIENTS = `while pids=$(tmux -S "$socket" list-clients -F '#{?#{m:*pause-after*,#{client_flags}},#{client_pid},}') &&
+  [ -n "$pids" ] && kill -KILL $pids; do :; done`;
+
+/** Control mode does not report a dead pane, but it reports a rename that comes from a client. */
+const PANE_DIED_HOOK = `run-shell -b "tmux -S #{socket_path} rename-session exited" ; run-shell -bC -d ${EXITED_RETENTION_SECONDS} kill-server`;
 
 /** Runs in the pane. Without the TMUX variables, the user's own tmux works inside it. */
 const START_PANE = `cd; unset OLDPWD TMUX TMUX_PANE TERM_PROGRAM TERM_PROGRAM_VERSION
@@ -50,10 +64,10 @@ esac
 (umask 077 && mkdir -p ${SOCKET_DIRECTORY}) && cd ${SOCKET_DIRECTORY} && chmod 700 . .. || exit
 unset TMUX
 
-if stale_pids=$(tmux -S "$socket" list-clients -F '#{?#{m:*pause-after*,#{client_flags}},#{client_pid},}'); then
-  [ -z "$stale_pids" ] || kill -KILL $stale_pids
+${KILL_STALE_CLIENTS}
+if tmux -S "$socket" has-session; then
   echo %${RESUMING_NOTIFICATION}
-  exec tmux -u -S "$socket" -C attach-session -f pause-after=1
+  exec tmux -uNS "$socket" -C attach-session -f pause-after=1
 fi
 
 [ "$may_create" = true ] || exit ${EXIT_SHELL_NOT_FOUND}
@@ -63,18 +77,16 @@ exec tmux -u -f /dev/null -S "$socket" -C \\
   set-option -g default-terminal xterm-256color ';' \\
   set-option -g remain-on-exit on ';' \\
   set-option -gq remain-on-exit-format '' ';' \\
-  set-hook -g pane-died 'rename-session exited ; run-shell -bC -d ${EXITED_RETENTION_SECONDS} kill-server' ';' \\
+  set-hook -g pane-died '${PANE_DIED_HOOK}' ';' \\
   new-session -f pause-after=1 -x "$columns" -y "$rows" /bin/sh -c "$pane_script" sh "$@" ';' \\
   run-shell -b '${ATTACH_IDLE_CLIENT}'`;
 
-/** The server does not exit while the client of a dead connection has unsent output. */
 const TERMINATE_SCRIPT = `${EXTEND_PATH}
-cd ${SOCKET_DIRECTORY} || exit
+cd ${SOCKET_DIRECTORY} || exit 0
 socket=./$1
-client_pids=$(tmux -S "$socket" list-clients -F '#{?client_control_mode,#{client_pid},}')
-[ -z "$client_pids" ] || kill -KILL $client_pids
+${KILL_STALE_CLIENTS}
 tmux -S "$socket" kill-server
-rm -f "$socket" "$socket.lock"`;
+rm -f "$socket" "$socket.lock" "$socket.in"`;
 
 export interface AttachOptions {
   shellId: string;
