@@ -1,0 +1,2 @@
+// ssh2 extends Agent when it loads.
+module.exports = { Agent: class Agent {} };

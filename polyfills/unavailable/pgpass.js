@@ -1,0 +1,2 @@
+// pg looks up an empty password in ~/.pgpass.
+module.exports = (_connectionParameters, callback) => callback(undefined);
