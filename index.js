@@ -1,9 +1,23 @@
-/**
- * @format
- */
-
+import './src/platform/native/installGlobals';
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { App } from './App';
+import { firebase as firebaseOptions, name as appName } from './app.json';
+import { redactUncaughtErrors } from './src/platform/native/crashReporter';
+import { createFirebaseConnector } from './src/platform/native/createFirebaseConnector';
+import { createNativePlatform } from './src/platform/native/createNativePlatform';
+import { createRemote } from './src/remote/createRemote';
 
-AppRegistry.registerComponent(appName, () => App);
+redactUncaughtErrors();
+
+const platform = {
+  ...createNativePlatform(createRemote()),
+  connectFirebase: firebaseOptions
+    ? createFirebaseConnector(firebaseOptions)
+    : undefined,
+};
+
+function Root() {
+  return <App platform={platform} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

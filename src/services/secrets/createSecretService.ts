@@ -1,7 +1,7 @@
 import type { SecureStorage } from '../../platform/security';
 
-/** The owner is a host, an SSH key, an agent and a database connection, respectively. */
-export type SecretKind = 'password' | 'privateKey' | 'apiKey' | 'dbPassword';
+/** The owner is a host, an SSH key, an agent, a database connection and a sync account, respectively. */
+export type SecretKind = 'password' | 'privateKey' | 'apiKey' | 'dbPassword' | 'syncKey';
 
 export interface SecretService {
   getSecret(kind: SecretKind, ownerId: string): Promise<string | null>;

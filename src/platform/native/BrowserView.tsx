@@ -1,0 +1,46 @@
+import { useImperativeHandle, useRef } from 'react';
+import { WebView, type WebViewNavigation } from 'react-native-webview';
+import type { BrowserViewProps } from '../webViews';
+import { ALL_ORIGINS } from './PageView';
+
+/** iOS also asks about iframes, which can be `about:blank` or `about:srcdoc`. */
+function isWebPage({ url }: WebViewNavigation): boolean {
+  return /^(https?|about):/i.test(url);
+}
+
+export function BrowserView({
+  ref,
+  url,
+  accessibilityLabel,
+  onUrlChange,
+  onLoadingChange,
+  onError,
+}: BrowserViewProps) {
+  const webViewRef = useRef<WebView>(null);
+
+  useImperativeHandle(
+    ref,
+    () => ({ reload: () => webViewRef.current?.reload() }),
+    [],
+  );
+
+  return (
+    <WebView
+      ref={webViewRef}
+      source={{ uri: url }}
+      accessibilityLabel={accessibilityLabel}
+      // Tunnels to different servers share the host 127.0.0.1, and must not share its cookies.
+      incognito
+      originWhitelist={ALL_ORIGINS}
+      onShouldStartLoadWithRequest={isWebPage}
+      onNavigationStateChange={navigation => onUrlChange(navigation.url)}
+      onLoadProgress={event => onLoadingChange(event.nativeEvent.progress < 1)}
+      onLoadEnd={() => onLoadingChange(false)}
+      onError={event => {
+        // Suppresses the library's untranslated error view.
+        event.preventDefault();
+        onError(event.nativeEvent.description);
+      }}
+    />
+  );
+}
