@@ -11,15 +11,11 @@ const HIGH_WATER_MARK_BYTES = 256 * 1024;
 type NativeSocket = InstanceType<typeof TcpSockets.Socket>;
 type Callback = (error?: Error | null) => void;
 
-export interface ConnectOptions {
+interface ConnectOptions {
   host?: string;
   port: number;
   noDelay?: boolean;
 }
-
-export type ConnectArguments =
-  | [options: ConnectOptions, onConnect?: () => void]
-  | [port: number, host?: string, onConnect?: () => void];
 
 interface SocketOptions {
   allowHalfOpen?: boolean;
@@ -80,12 +76,17 @@ export class Socket extends Duplex {
     return this.nativeSocket.remotePort;
   }
 
-  connect(...[target, ...rest]: ConnectArguments): this {
+  connect(
+    target: ConnectOptions | number,
+    hostOrListener?: string | (() => void),
+    listener?: () => void,
+  ): this {
+    const hasHostArgument = typeof hostOrListener === 'string';
+    const onConnect = hasHostArgument ? listener : hostOrListener;
     const { host, port, noDelay }: ConnectOptions =
       typeof target === 'object'
         ? target
-        : { port: target, host: rest.find(item => typeof item === 'string') };
-    const onConnect = rest.find(item => typeof item === 'function');
+        : { port: target, host: hasHostArgument ? hostOrListener : undefined };
     if (onConnect) {
       this.once('connect', onConnect);
     }

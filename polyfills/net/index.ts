@@ -1,12 +1,12 @@
 import TcpSockets from 'react-native-tcp-socket';
 import { Server, type ServerOptions } from './Server';
-import { Socket, type ConnectArguments } from './Socket';
+import { Socket } from './Socket';
 
 type ConnectionListener = (socket: Socket) => void;
 
 export const { isIP, isIPv4, isIPv6 } = TcpSockets;
 
-export function connect(...args: ConnectArguments): Socket {
+export function connect(...args: Parameters<Socket['connect']>): Socket {
   return new Socket().connect(...args);
 }
 

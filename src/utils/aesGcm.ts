@@ -1,5 +1,4 @@
 import { Buffer } from 'buffer';
-import { encodeUtf8 } from './utf8';
 
 /** The nonce size that GCM is designed for. */
 const NONCE_BYTES = 12;
@@ -22,9 +21,9 @@ export async function encryptText(
 ): Promise<string> {
   const nonce = crypto.getRandomValues(new Uint8Array(NONCE_BYTES));
   const ciphertext = await crypto.subtle.encrypt(
-    { name: 'AES-GCM', iv: nonce, additionalData: encodeUtf8(associatedData) },
+    { name: 'AES-GCM', iv: nonce, additionalData: Buffer.from(associatedData) },
     key,
-    encodeUtf8(text),
+    Buffer.from(text),
   );
   return Buffer.concat([nonce, new Uint8Array(ciphertext)]).toString('base64');
 }
@@ -38,7 +37,7 @@ export async function decryptText(
   const bytes = Buffer.from(encryptedText, 'base64');
   const nonce = bytes.subarray(0, NONCE_BYTES);
   const plaintext = await crypto.subtle.decrypt(
-    { name: 'AES-GCM', iv: nonce, additionalData: encodeUtf8(associatedData) },
+    { name: 'AES-GCM', iv: nonce, additionalData: Buffer.from(associatedData) },
     key,
     bytes.subarray(NONCE_BYTES),
   );

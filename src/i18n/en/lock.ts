@@ -20,6 +20,7 @@ export const lock = {
       'This erases every saved password, private key and API key, and turns the lock off. Your hosts, chats and drafts stay.',
     confirm: 'Erase and continue',
   },
+  companion: 'Hermit crab',
   crash: {
     title: 'This screen stopped working',
     message: 'Your sessions are still open and your saved data is safe.',

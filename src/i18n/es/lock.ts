@@ -22,9 +22,11 @@ export const lock: typeof en.lock = {
       'Se borrarán todas las contraseñas, claves privadas y claves de API guardadas, y se desactivará el bloqueo. Tus servidores, chats y borradores se conservan.',
     confirm: 'Borrar y continuar',
   },
+  companion: 'Cangrejo ermitaño',
   crash: {
     title: 'Esta pantalla dejó de funcionar',
-    message: 'Tus sesiones siguen abiertas y tus datos guardados están a salvo.',
+    message:
+      'Tus sesiones siguen abiertas y tus datos guardados están a salvo.',
     action: 'Volver a Servidores',
   },
 };

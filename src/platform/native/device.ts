@@ -3,7 +3,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { AppState, Linking, type AppStateStatus } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, type AppStateStatus } from 'react-native';
 import { getVersion, isTablet } from 'react-native-device-info';
 import type {
   AppLifecycle,
@@ -37,5 +37,6 @@ export const device: Device = {
   appVersion: getVersion(),
   setKeepAwake: enabled =>
     enabled ? activateKeepAwake() : deactivateKeepAwake(),
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   openSystemBrowser: url => Linking.openURL(url),
 };

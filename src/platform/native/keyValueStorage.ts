@@ -20,7 +20,9 @@ function mapBatches<Item, Result>(
 export const keyValueStorage: KeyValueStorage = {
   getAllKeys: () => asyncStorage.getAllKeys(),
   async getMany(keys) {
-    const results = await mapBatches(keys, batch => asyncStorage.getMany(batch));
+    const results = await mapBatches(keys, batch =>
+      asyncStorage.getMany(batch),
+    );
     return Object.assign({}, ...results);
   },
   async setMany(entries) {

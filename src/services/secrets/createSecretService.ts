@@ -1,7 +1,8 @@
 import type { SecureStorage } from '../../platform/security';
 
 /** The owner is a host, an SSH key, an agent, a database connection and a sync account, respectively. */
-export type SecretKind = 'password' | 'privateKey' | 'apiKey' | 'dbPassword' | 'syncKey';
+export type SecretKind =
+  'password' | 'privateKey' | 'apiKey' | 'dbPassword' | 'syncKey';
 
 export interface SecretService {
   getSecret(kind: SecretKind, ownerId: string): Promise<string | null>;
