@@ -19,7 +19,10 @@ module.exports = {
   getHashes: () => quickCrypto.getHashes().map(toNodeAlgorithmName),
   // mysql2 passes a PEM key as a Buffer, which quick-crypto would parse as DER.
   publicEncrypt: (options, data) =>
-    quickCrypto.publicEncrypt({ ...options, key: options.key.toString() }, data),
+    quickCrypto.publicEncrypt(
+      { ...options, key: options.key.toString() },
+      data,
+    ),
   generateKeyPair(type, options, callback) {
     quickCrypto.generateKeyPair(type, options, (error, publicKey, privateKey) =>
       callback(error ?? null, toNodeKey(publicKey), toNodeKey(privateKey)),

@@ -6,7 +6,8 @@ import { createKeyValueStorage } from './keyValueStorage';
 function showPrompt(reason: string): Promise<boolean> {
   const dialog = document.createElement('dialog');
   dialog.ariaLabel = 'Device authentication';
-  dialog.style.cssText = 'font: 15px system-ui; text-align: center; border: 0; border-radius: 16px';
+  dialog.style.cssText =
+    'font: 15px system-ui; text-align: center; border: 0; border-radius: 16px';
   dialog.innerHTML =
     '<form method="dialog" style="margin-top: 16px"><button>Cancel</button> <button value="success">Authenticate</button></form>';
   dialog.prepend(reason);

@@ -3,7 +3,12 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { AccessibilityInfo, AppState, Linking, type AppStateStatus } from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  Linking,
+  type AppStateStatus,
+} from 'react-native';
 import { getVersion, isTablet } from 'react-native-device-info';
 import type {
   AppLifecycle,
