@@ -19,7 +19,7 @@ test.beforeEach(async ({ page }) => {
 
 test('a render error is reported with its stack and none of its text', async ({ page, openApp }) => {
   const app = await openApp({ hosts: [{ name: 'Practice' }] });
-  await page.getByRole('searchbox').fill(FAILING_QUERY);
+  await page.getByRole('textbox', { name: 'Search' }).fill(FAILING_QUERY);
   await expect(page.getByText('This screen stopped working')).toBeVisible();
 
   const reports = await app.controls.getCrashReports();
@@ -33,7 +33,7 @@ test('a render error is reported with its stack and none of its text', async ({ 
 
 test('the app recovers from a render error', async ({ page, openApp }) => {
   await openApp({ hosts: [{ name: 'Practice' }] });
-  await page.getByRole('searchbox').fill(FAILING_QUERY);
+  await page.getByRole('textbox', { name: 'Search' }).fill(FAILING_QUERY);
   await getButton(page, 'Back to Hosts').tap();
   await expect(getHostCard(page, 'Practice')).toBeVisible();
 });
