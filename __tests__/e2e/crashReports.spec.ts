@@ -17,7 +17,10 @@ test.beforeEach(async ({ page }) => {
   }, FAILING_QUERY);
 });
 
-test('a render error is reported with its stack and none of its text', async ({ page, openApp }) => {
+test('a render error is reported with its stack and none of its text', async ({
+  page,
+  openApp,
+}) => {
   const app = await openApp({ hosts: [{ name: 'Practice' }] });
   await page.getByRole('textbox', { name: 'Search' }).fill(FAILING_QUERY);
   await expect(page.getByText('This screen stopped working')).toBeVisible();
@@ -28,7 +31,9 @@ test('a render error is reported with its stack and none of its text', async ({ 
     message: 'Message removed',
     stack: expect.stringMatching(/^RangeError: Message removed\n {4}at /),
   });
-  expect(JSON.stringify(reports)).not.toMatch(/hunter2|192\.0\.2|127\.0\.0|localhost/);
+  expect(JSON.stringify(reports)).not.toMatch(
+    /hunter2|192\.0\.2|127\.0\.0|localhost/,
+  );
 });
 
 test('the app recovers from a render error', async ({ page, openApp }) => {

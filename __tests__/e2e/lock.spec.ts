@@ -3,9 +3,12 @@ import { expect, test } from '../support/fixtures';
 import { getButton, getHostCard } from '../support/locators';
 import { openTerminal } from '../support/terminalScreen';
 
-const getSystemPrompt = (page: Page) => page.getByRole('dialog', { name: 'Device authentication' });
-const getLockHeading = (page: Page) => page.getByRole('heading', { name: 'Paguro is locked' });
-const getLockSwitch = (page: Page) => page.getByRole('switch', { name: 'Biometric lock' });
+const getSystemPrompt = (page: Page) =>
+  page.getByRole('dialog', { name: 'Device authentication' });
+const getLockHeading = (page: Page) =>
+  page.getByRole('heading', { name: 'Paguro is locked' });
+const getLockSwitch = (page: Page) =>
+  page.getByRole('switch', { name: 'Biometric lock' });
 
 function answerPrompt(page: Page, answer: 'Authenticate' | 'Cancel') {
   return getButton(getSystemPrompt(page), answer).tap();
@@ -32,7 +35,11 @@ async function runInBackground(app, durationMs: number) {
   await app.controls.setLifecycleState('active');
 }
 
-test('one unlock at launch opens a terminal with the saved password', async ({ page, openApp, sshServer }) => {
+test('one unlock at launch opens a terminal with the saved password', async ({
+  page,
+  openApp,
+  sshServer,
+}) => {
   const app = await openApp({ hosts: [{ server: sshServer }] });
   await enableLock(page);
   await app.restart();
@@ -42,7 +49,10 @@ test('one unlock at launch opens a terminal with the saved password', async ({ p
   expect(await app.controls.getPromptReasons()).toEqual(['Unlock Paguro']);
 });
 
-test('the app stays locked after Cancel until Unlock is tapped', async ({ page, openApp }) => {
+test('the app stays locked after Cancel until Unlock is tapped', async ({
+  page,
+  openApp,
+}) => {
   const app = await openApp({ hosts: [{ name: 'Practice' }] });
   await enableLock(page);
   await app.restart();
@@ -56,7 +66,11 @@ test('the app stays locked after Cancel until Unlock is tapped', async ({ page, 
   await expect(getHostCard(page, 'Practice')).toBeVisible();
 });
 
-test('a minute in the background locks the app and keeps its shell, which gets no keys', async ({ page, openApp, sshServer }) => {
+test('a minute in the background locks the app and keeps its shell, which gets no keys', async ({
+  page,
+  openApp,
+  sshServer,
+}) => {
   const app = await openApp({ hosts: [{ server: sshServer }] });
   await enableLock(page);
   const terminal = await openTerminal(page);
@@ -76,7 +90,11 @@ test('a minute in the background locks the app and keeps its shell, which gets n
   await terminal.waitForText('is original');
 });
 
-test('the lock covers an open sheet and then restores it', async ({ page, openApp, sshServer }) => {
+test('the lock covers an open sheet and then restores it', async ({
+  page,
+  openApp,
+  sshServer,
+}) => {
   const app = await openApp({ hosts: [{ server: sshServer, trusted: false }] });
   await enableLock(page);
   await getButton(getHostCard(page, 'Practice'), 'Terminal').tap();
@@ -88,7 +106,10 @@ test('the lock covers an open sheet and then restores it', async ({ page, openAp
   await expect(getButton(page, 'Trust')).toBeVisible();
 });
 
-test('the app switcher shows nothing, and a short visit to it needs no unlock', async ({ page, openApp }) => {
+test('the app switcher shows nothing, and a short visit to it needs no unlock', async ({
+  page,
+  openApp,
+}) => {
   const app = await openApp({ hosts: [{ name: 'Practice' }] });
   await enableLock(page);
 
@@ -100,7 +121,11 @@ test('the app switcher shows nothing, and a short visit to it needs no unlock', 
   await expect(getHostCard(page, 'Practice')).toBeVisible();
 });
 
-test('after the lock is turned off, the saved password works with no prompt', async ({ page, openApp, sshServer }) => {
+test('after the lock is turned off, the saved password works with no prompt', async ({
+  page,
+  openApp,
+  sshServer,
+}) => {
   const app = await openApp({ hosts: [{ server: sshServer }] });
   await enableLock(page);
   await page.getByRole('tab', { name: 'Settings' }).tap();
@@ -113,7 +138,10 @@ test('after the lock is turned off, the saved password works with no prompt', as
   expect(await app.controls.getPromptReasons()).toEqual([]);
 });
 
-test('a device with no passcode is told to set one', async ({ page, openApp }) => {
+test('a device with no passcode is told to set one', async ({
+  page,
+  openApp,
+}) => {
   const app = await openApp();
   await app.controls.removePasscode();
   await confirmEnablingLock(page);
@@ -121,7 +149,11 @@ test('a device with no passcode is told to set one', async ({ page, openApp }) =
   await expect(getLockSwitch(page)).not.toBeChecked();
 });
 
-test('after the passcode is removed, a reset keeps the host and asks for its password', async ({ page, openApp, sshServer }) => {
+test('after the passcode is removed, a reset keeps the host and asks for its password', async ({
+  page,
+  openApp,
+  sshServer,
+}) => {
   const app = await openApp({ hosts: [{ server: sshServer }] });
   await enableLock(page);
   await app.controls.removePasscode();

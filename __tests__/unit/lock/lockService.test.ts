@@ -63,7 +63,9 @@ describe('with the lock off', () => {
     const { secrets } = await launchWithPassword({ isLockEnabled: false });
     const ciphertext = await platform.secureStorage.getItem('v1.password.host');
     await platform.secureStorage.setItem('v1.password.other', ciphertext);
-    await expect(secrets.getSecret('password', 'other')).rejects.toMatchObject({ code: 'secretUnreadable' });
+    await expect(secrets.getSecret('password', 'other')).rejects.toMatchObject({
+      code: 'secretUnreadable',
+    });
   });
 
   test('the app does not lock in the background', async () => {
@@ -75,13 +77,17 @@ describe('with the lock off', () => {
   test('turning it on needs a device passcode', async () => {
     const lock = await launchApp();
     platform.controls.removePasscode();
-    await expect(lock.enableLock('enable')).rejects.toMatchObject({ code: 'lockNeedsPasscode' });
+    await expect(lock.enableLock('enable')).rejects.toMatchObject({
+      code: 'lockNeedsPasscode',
+    });
   });
 
   test('cancelling the prompt leaves it off', async () => {
     const lock = await launchWithPassword({ isLockEnabled: false });
     platform.controls.setPromptsAccepted(false);
-    await expect(lock.enableLock('enable')).rejects.toMatchObject({ code: 'lockCancelled' });
+    await expect(lock.enableLock('enable')).rejects.toMatchObject({
+      code: 'lockCancelled',
+    });
     expect(await readPassword(await launchApp())).toBe(PASSWORD);
   });
 });
@@ -94,7 +100,10 @@ describe('with the lock on', () => {
   });
 
   test('unprotected storage holds no data key', async () => {
-    expect((await platform.secureStorage.getAllKeys()).sort()).toEqual(['v1.lockEnabled', 'v1.password.host']);
+    expect((await platform.secureStorage.getAllKeys()).sort()).toEqual([
+      'v1.lockEnabled',
+      'v1.password.host',
+    ]);
   });
 
   test('a read at launch waits for the unlock', async () => {
@@ -144,11 +153,16 @@ describe('with the lock on', () => {
     expect(await readPassword(lock)).toBe(PASSWORD);
   });
 
-  test.each(['disableLock', 'resetLock'])('%s needs authentication', async method => {
-    platform.controls.setPromptsAccepted(false);
-    await expect(lock[method]('reason')).rejects.toMatchObject({ code: 'lockCancelled' });
-    expect(lock.store.getState().isEnabled).toBe(true);
-  });
+  test.each(['disableLock', 'resetLock'])(
+    '%s needs authentication',
+    async method => {
+      platform.controls.setPromptsAccepted(false);
+      await expect(lock[method]('reason')).rejects.toMatchObject({
+        code: 'lockCancelled',
+      });
+      expect(lock.store.getState().isEnabled).toBe(true);
+    },
+  );
 
   test('removing the passcode while the app runs loses no secret', async () => {
     platform.controls.removePasscode();
@@ -179,13 +193,19 @@ describe.each([
       deviceLock.writeProtectedKey,
       deviceLock.deleteProtectedKey,
     ];
-    const stores = mapLeaves({ secureStorage, deviceLock }, member => async (...args) => {
-      if (writeMethods.includes(member) && remainingWrites-- <= 0) {
-        throw new Error('Interrupted');
-      }
-      return member(...args);
+    const stores = mapLeaves(
+      { secureStorage, deviceLock },
+      member =>
+        async (...args) => {
+          if (writeMethods.includes(member) && remainingWrites-- <= 0) {
+            throw new Error('Interrupted');
+          }
+          return member(...args);
+        },
+    );
+    const lock = await createLockService({
+      platform: { ...platform, ...stores },
     });
-    const lock = await createLockService({ platform: { ...platform, ...stores } });
     return { lock, allowWrites: count => (remainingWrites = count) };
   }
 
@@ -195,16 +215,21 @@ describe.each([
     }
   }
 
-  test.each([0, 1, 2])('loses no secret if it stops after %d writes', async writeCount => {
-    await launchWithPassword({ isLockEnabled });
-    const { lock, allowWrites } = await launchWithWriteLimit();
-    await unlockIfLocked(lock);
-    allowWrites(writeCount);
-    await expect(lock[method]('reason')).rejects.toThrow('Interrupted');
+  test.each([0, 1, 2])(
+    'loses no secret if it stops after %d writes',
+    async writeCount => {
+      await launchWithPassword({ isLockEnabled });
+      const { lock, allowWrites } = await launchWithWriteLimit();
+      await unlockIfLocked(lock);
+      allowWrites(writeCount);
+      await expect(lock[method]('reason')).rejects.toThrow('Interrupted');
 
-    const nextLock = await launchApp();
-    expect(nextLock.store.getState().isEnabled).toBe(lock.store.getState().isEnabled);
-    await unlockIfLocked(nextLock);
-    expect(await readPassword(nextLock)).toBe(PASSWORD);
-  });
+      const nextLock = await launchApp();
+      expect(nextLock.store.getState().isEnabled).toBe(
+        lock.store.getState().isEnabled,
+      );
+      await unlockIfLocked(nextLock);
+      expect(await readPassword(nextLock)).toBe(PASSWORD);
+    },
+  );
 });

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { AppError } from '../../../src/utils/errors';
 import { parseStackFrames, redactError } from '../../../src/utils/redactError';
 
-const RELEASE_FRAME = '    at openShell (address at index.android.bundle:1:48213)';
+const RELEASE_FRAME =
+  '    at openShell (address at index.android.bundle:1:48213)';
 
 function createError(message: string, frames = [RELEASE_FRAME]) {
   const error = new TypeError(message);
@@ -26,7 +27,9 @@ test('the report does not depend on the message', () => {
 });
 
 test('an AppError keeps its code and loses its parameters', () => {
-  const error = new AppError('unexpected', 'db.example.com', { detail: 'hunter2' });
+  const error = new AppError('unexpected', 'db.example.com', {
+    detail: 'hunter2',
+  });
   const redacted = redactError(error);
   expect(redacted.message).toBe('unexpected');
   expect(redacted).not.toHaveProperty('params');
@@ -42,8 +45,14 @@ test('a thrown string is dropped', () => {
 });
 
 test.each([
-  ['address at /private/var/containers/Bundle/Application/1F0C/Paguro.app/main.jsbundle', 'main.jsbundle'],
-  ['http://192.0.2.10:8081/dev/phone/index.bundle//&platform=ios', 'index.bundle'],
+  [
+    'address at /private/var/containers/Bundle/Application/1F0C/Paguro.app/main.jsbundle',
+    'main.jsbundle',
+  ],
+  [
+    'http://192.0.2.10:8081/dev/phone/index.bundle//&platform=ios',
+    'index.bundle',
+  ],
 ])('a frame at %s keeps only the script name', (location, fileName) => {
   const error = createError('', [`    at render (${location}:3:14)`]);
   expect(parseStackFrames(error)).toEqual([

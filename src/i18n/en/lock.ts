@@ -8,7 +8,7 @@ export const lock = {
     description: 'On launch and after a minute away',
     confirmTitle: 'Turn on the lock?',
     confirmMessage:
-      'Your saved passwords and keys will depend on this device’s passcode. You can change the passcode or add a fingerprint, but if you remove the passcode they are lost. Turn the lock off first.',
+      'Your saved passwords and keys will depend on this device’s passcode. You can change the passcode or add a fingerprint, but if you remove the passcode they are lost. To keep them, turn the lock off before you remove it.',
     confirm: 'Turn on',
     enableReason: 'Turn on the lock',
     disableReason: 'Turn off the lock',

@@ -10,7 +10,7 @@ export const lock: typeof en.lock = {
     description: 'Al abrir y tras un minuto fuera',
     confirmTitle: '¿Activar el bloqueo?',
     confirmMessage:
-      'Tus contraseñas y claves guardadas dependerán del código de este dispositivo. Puedes cambiar el código o añadir una huella, pero si quitas el código se perderán. Desactiva antes el bloqueo.',
+      'Tus contraseñas y claves guardadas dependerán del código de este dispositivo. Puedes cambiar el código o añadir una huella, pero si quitas el código se perderán. Para conservarlas, desactiva el bloqueo antes de quitarlo.',
     confirm: 'Activar',
     enableReason: 'Activar el bloqueo',
     disableReason: 'Desactivar el bloqueo',
