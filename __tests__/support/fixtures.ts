@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import type { Stoppable } from '../../dev/practice/PracticeService';
 import { startPreviewServer } from '../../dev/preview/server/startPreviewServer';
 import {
   startDelayProxy,
@@ -8,10 +9,6 @@ import {
 import { startSshServer, type SshServer } from '../../dev/servers/sshServer';
 import { findFreePort } from '../../dev/servers/support/ports';
 import { openAppInPage, type AppOptions, type TestApp } from './openApp';
-
-interface Stoppable {
-  stop(): unknown;
-}
 
 interface Fixtures {
   stopAfterTest<Resource extends Stoppable>(resource: Resource): Resource;

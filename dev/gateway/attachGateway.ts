@@ -1,4 +1,5 @@
 import type { Server } from 'node:http';
+import { WebSocketTransport } from 'capnweb';
 import { WebSocket as NodeWebSocket, WebSocketServer } from 'ws';
 import type { Remote } from '../../src/platform/remote/Remote';
 import { createRemoteScope } from '../standIns/createRemoteScope';
@@ -13,9 +14,10 @@ function servePage(socket: NodeWebSocket, remote: Remote): void {
   const scope = createRemoteScope(remote);
   socket.on('close', scope.terminate);
   socket.on('error', scope.terminate);
-  createRpcSession(socket as unknown as WebSocket, () =>
-    exportFunctions(scope.remote),
+  const frames = new WebSocketTransport<ArrayBuffer>(
+    socket as unknown as WebSocket,
   );
+  createRpcSession(frames, () => exportFunctions(scope.remote));
 }
 
 /** Lends a `Remote` to each page of `server`, for as long as the page stays open. */

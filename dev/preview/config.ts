@@ -1,3 +1,4 @@
+import type { DatabaseOptions } from '../../src/platform/remote/database';
 import type { SeedHost } from './SeedHost';
 
 export const CONFIG_PATH = '/config.json';
@@ -11,6 +12,8 @@ export interface PreviewConfig {
   /** Names the browser databases, so that each profile is a separate installation. */
   profile: string;
   /** Saved on the first launch. */
-  practiceHosts?: SeedHost[];
+  practiceHost?: SeedHost;
+  /** Saved as connections of the practice host. */
+  practiceDatabases?: DatabaseOptions[];
   reloadsOnBuild?: boolean;
 }

@@ -2,7 +2,6 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createServices, type Services } from '../../src/createServices';
 import { connectGateway } from '../gateway/connectGateway';
-import { GATEWAY_PATH } from '../gateway/protocol';
 import {
   BUILD_EVENTS_PATH,
   CONFIG_PATH,
@@ -14,7 +13,7 @@ import {
   forwardBrowserEvents,
 } from './createPreviewPlatform';
 import type { DevHandle } from './DevHandle';
-import { savePracticeHosts } from './savePracticeHosts';
+import { savePracticeHost } from './savePracticeHost';
 import { seedHosts } from './seedHosts';
 
 /** The stream reconnects by itself, so a restarted server also reloads the page. */
@@ -31,7 +30,7 @@ function reloadOnNewBuild(): void {
 async function startPreview(): Promise<void> {
   const [config, { remote, getStubCounts }] = await Promise.all([
     fetch(CONFIG_PATH).then<PreviewConfig>(response => response.json()),
-    connectGateway(new WebSocket(`ws://${location.host}${GATEWAY_PATH}`)),
+    connectGateway(),
   ]);
   const { platform, controls } = createPreviewPlatform(config, remote);
   forwardBrowserEvents(controls);
@@ -63,7 +62,7 @@ async function startPreview(): Promise<void> {
   if (location.hash === PAUSED_FRAGMENT) {
     history.replaceState(null, '', '/');
   } else {
-    await savePracticeHosts(config, getSeedServices).finally(handle.launch);
+    await savePracticeHost(config, getSeedServices).finally(handle.launch);
   }
 }
 

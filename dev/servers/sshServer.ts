@@ -17,6 +17,8 @@ import {
   runUnprivileged,
 } from './support/unprivileged';
 
+export const HOST_KEY_DIRECTORY_NAME = 'host-keys';
+
 interface SshdSettings {
   /** Defaults to ed25519 only. */
   hostKeyTypes?: KeyType[];
@@ -95,7 +97,10 @@ async function startSshd(account: SshAccount, options: SshServerOptions) {
   const environment = usesPam
     ? configurePam(account, oneTimeCodes)
     : account.nssEnvironment;
-  const hostKeyDirectory = path.join(account.directory, 'host-keys');
+  const hostKeyDirectory = path.join(
+    account.directory,
+    HOST_KEY_DIRECTORY_NAME,
+  );
   const getHostKeyPath = (type: KeyType) => path.join(hostKeyDirectory, type);
   const launches: ServerProcess[] = [];
 

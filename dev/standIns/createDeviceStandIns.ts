@@ -22,6 +22,20 @@ export function createDeviceStandIns(options: DeviceOptions) {
   let { isNetworkConnected } = options;
   let lifecycleState: LifecycleState = 'active';
   let isKeepAwakeEnabled = false;
+  let isScreenReaderEnabled = false;
+
+  const device = {
+    isTablet: options.isTablet,
+    locale: options.locale,
+    appVersion: version,
+    isScreenReaderEnabled: async () => isScreenReaderEnabled,
+    setKeepAwake(enabled: boolean) {
+      isKeepAwakeEnabled = enabled;
+    },
+    async openSystemBrowser(url: string) {
+      openedUrls.push(url);
+    },
+  };
 
   const platform: Pick<
     Platform,
@@ -35,17 +49,7 @@ export function createDeviceStandIns(options: DeviceOptions) {
       getState: () => lifecycleState,
       subscribe: lifecycleChanges.subscribe,
     },
-    device: {
-      isTablet: options.isTablet,
-      locale: options.locale,
-      appVersion: version,
-      setKeepAwake(enabled) {
-        isKeepAwakeEnabled = enabled;
-      },
-      async openSystemBrowser(url) {
-        openedUrls.push(url);
-      },
-    },
+    device,
     crashReporter: {
       recordError: ({ message, stack }) =>
         crashReports.push({ type: 'error', message, stack }),
@@ -64,6 +68,9 @@ export function createDeviceStandIns(options: DeviceOptions) {
         lifecycleState = state;
         lifecycleChanges.emit(state);
       }
+    },
+    setScreenReaderEnabled(isEnabled: boolean): void {
+      isScreenReaderEnabled = isEnabled;
     },
     isKeepAwakeEnabled: () => isKeepAwakeEnabled,
     getCrashReports: () => [...crashReports],

@@ -1,6 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import type { Rolldown } from 'vite';
+import { createEmitter } from '../../../src/utils/emitter';
 import { CACHE_DIRECTORY, createViteConfig } from './viteConfig';
 
 /** Lasts as long as the process, so that concurrent runs do not replace each other's bundle. */
@@ -17,10 +18,8 @@ export async function buildPreview(buildDirectory: string): Promise<void> {
 }
 
 /** Rebuilds when a source file changes. Resolves after the first build, or rejects if it fails. */
-export async function watchPreview(
-  buildDirectory: string,
-  onBuild: () => void,
-): Promise<{ stop(): Promise<void> }> {
+export async function watchPreview(buildDirectory: string) {
+  const builds = createEmitter();
   const { build, mergeConfig } = await import('vite');
   const watcher = (await build(
     mergeConfig(createViteConfig(buildDirectory), {
@@ -30,12 +29,12 @@ export async function watchPreview(
   await new Promise<void>((resolve, reject) => {
     watcher.on('event', event => {
       if (event.code === 'BUNDLE_END') {
-        onBuild();
+        builds.emit();
         resolve();
       } else if (event.code === 'ERROR') {
         reject(new Error('The preview did not build'));
       }
     });
   });
-  return { stop: () => watcher.close() };
+  return { subscribeToBuilds: builds.subscribe, stop: () => watcher.close() };
 }

@@ -1,0 +1,13 @@
+import { agentService } from './agentService';
+import { databaseService } from './databaseService';
+import { ftpService } from './ftpService';
+import type { PracticeService } from './PracticeService';
+import { sshService } from './sshService';
+
+/** Started in this order. */
+export const PRACTICE_SERVICES: PracticeService[] = [
+  sshService,
+  agentService,
+  ftpService,
+  databaseService,
+];
