@@ -9,18 +9,18 @@ export type OpenStream = (hostname: string, port: number) => Promise<Duplex>;
 /** Covers the name lookup and the SYN retransmissions at 1, 3 and 7 s. */
 const CONNECT_TIMEOUT_MS = 10_000;
 
-/** Node reports a code. Android, iOS and SSH servers report only a message. */
+/** A socket reports a code. An SSH server that connects on our behalf reports only a message. */
 const ERROR_PATTERNS: [ErrorCode, RegExp][] = [
   [
     'unknownHostname',
-    /ENOTFOUND|EAI_|resolve host|resolving|nodename nor servname|service not known|no address associated|name resolution|does not resolve/i,
+    /ENOTFOUND|EAI_|resolving|nodename nor servname|service not known|no address associated|name resolution|does not resolve/i,
   ],
   ['connectionRefused', /ECONNREFUSED|connection refused/i],
   [
     'hostUnreachable',
     /E(HOST|NET)(UNREACH|DOWN)|unreachable|no route to host|is down/i,
   ],
-  ['connectionTimedOut', /ETIMEDOUT|timed out|after \d+ms$/i],
+  ['connectionTimedOut', /ETIMEDOUT|timed out/i],
 ];
 
 /** Names the reason why a TCP connection to `address` could not be opened. */

@@ -92,8 +92,6 @@ export const connectionsErrors = {
     'The key for {{address}} is not on this device. Import it in Settings, under SSH keys, or retry and choose another.',
   serverRequiresKey:
     '{{address}} requires an SSH key. Edit the host and choose one.',
-  serverRequiresPassword:
-    '{{address}} does not accept keys. Edit the host and choose Password.',
   hostKeyNotTrusted:
     'The key of {{address}} was not trusted, so no login was attempted.',
   hostKeyChanged:

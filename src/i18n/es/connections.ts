@@ -98,8 +98,6 @@ export const connectionsErrors: typeof en.connectionsErrors = {
     'La clave de {{address}} no está en este dispositivo. Impórtala en Ajustes, en Claves SSH, o reintenta y elige otra.',
   serverRequiresKey:
     '{{address}} exige una clave SSH. Edita el servidor y elige una.',
-  serverRequiresPassword:
-    '{{address}} no acepta claves. Edita el servidor y elige Contraseña.',
   hostKeyNotTrusted:
     'No confiaste en la clave de {{address}}, así que no se intentó iniciar sesión.',
   hostKeyChanged:

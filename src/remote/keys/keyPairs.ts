@@ -69,8 +69,7 @@ export async function importKeyPair(
   // Keys copied from JSON or an environment file have escaped line breaks.
   const text = stripInvisibleCharacters(keyText).replace(/(\\r)?\\n/g, '\n');
   try {
-    const key =
-      readPemKey(text, passphrase) ?? readPuttyKey(keyText, passphrase);
+    const key = readPemKey(text, passphrase) ?? readPuttyKey(text, passphrase);
     if (key) {
       return describeKeyPair(encodeOpenSshKey(key.material, key.comment));
     }

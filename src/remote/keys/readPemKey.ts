@@ -19,7 +19,7 @@ export interface DecryptedKey {
 const MAX_KDF_ROUNDS = 256;
 
 const ARMOR_PATTERN =
-  /BEGIN\s+((?:[A-Z]+\s+)?PRIVATE\s+KEY)([\s\S]*?)END\s+(?:[A-Z]+\s+)?PRIVATE\s+KEY/;
+  /BEGIN\s+((?:(?:OPENSSH|RSA|DSA|EC|ENCRYPTED)\s+)?PRIVATE\s+KEY)([\s\S]*?)END\s+(?:[A-Z]+\s+)?PRIVATE\s+KEY/;
 /** The IV has the cipher's block size, which finds its end when the line breaks are gone. */
 const LEGACY_CIPHER_PATTERN =
   /^[\s\S]*DEK-Info:\s*(DES[\w-]*,[\dA-F]{16}|[\w-]+,[\dA-F]{32})/i;

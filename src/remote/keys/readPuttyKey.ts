@@ -25,9 +25,10 @@ function parseFields(text: string): Map<string, string> {
   return fields;
 }
 
-/** The value is a line count followed by base64. */
+/** The value is a line count followed by base64, whose length is a multiple of 4. */
 function decodeLines(value = ''): Buffer {
-  return Buffer.from(value.replace(/^\d+\s|\s/g, ''), 'base64');
+  const characters = value.replace(/\s/g, '');
+  return Buffer.from(characters.slice(characters.length % 4), 'base64');
 }
 
 function hashPassphrase(prefix: Buffer | string, passphrase: string): Buffer {

@@ -6,9 +6,9 @@ import { formatAddress } from '../../utils/formatAddress';
 /** OpenSSH's default for NumberOfPasswordPrompts. */
 const MAX_REJECTIONS = 3;
 
-const PASSWORD_PATTERN = /password|contraseña|passwort|mot de passe|senha/i;
+const PASSWORD_PATTERN = /\b(password|contraseña|passwort|mot de passe|senha)/i;
 const OTHER_SECRET_PATTERN =
-  /\b(one[- ]time|t?otp|oath|token|code|new|nueva|again|retype)\b/i;
+  /\b(one[- ]time|t?otp|oath|token|code|código|uso|unique|new|nueva|neues|nouveau|nova|again|retype)\b/i;
 
 /** Whether a keyboard-interactive prompt asks for the account's current password. */
 export function isPasswordPrompt({ prompt, echo }: Prompt): boolean {
@@ -48,16 +48,21 @@ export class Authenticator {
   private wasPasswordRejected = false;
   private wereAnswersRejected = false;
   private isInteractiveUsable = true;
+  private isKeyUnused: boolean;
   private rejectionCount = 0;
 
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(private readonly dependencies: Dependencies) {
+    this.isKeyUnused = dependencies.options.authMethod === 'key';
+  }
 
   /** `allowedMethods` is `null` before the first request. Rejects when nothing is left to try. */
   async getNextMethod(
     allowedMethods: AuthenticationType[] | null,
     isPartialSuccess: boolean,
   ): Promise<AnyAuthMethod> {
-    if (allowedMethods && !isPartialSuccess) {
+    if (isPartialSuccess) {
+      this.isKeyUnused &&= this.attempt.type !== 'publickey';
+    } else if (allowedMethods) {
       this.recordRejection(allowedMethods);
     }
     const type = allowedMethods
@@ -105,6 +110,9 @@ export class Authenticator {
   }
 
   private selectNextType(allowedMethods: AuthenticationType[]) {
+    if (this.isKeyUnused && allowedMethods.includes('publickey')) {
+      return 'publickey';
+    }
     // Preferred, because the `password` method always fails where PAM also requires a code.
     if (
       this.isInteractiveUsable &&
@@ -123,12 +131,8 @@ export class Authenticator {
 
   private recordRejection(allowedMethods: AuthenticationType[]): void {
     const { type, isSpeculative, sentPassword, sentAnswers } = this.attempt;
-    if (type === 'publickey') {
-      throw this.createError(
-        allowedMethods.includes('publickey')
-          ? 'keyRejected'
-          : 'serverRequiresPassword',
-      );
+    if (type === 'publickey' && allowedMethods.includes(type)) {
+      throw this.createError('keyRejected');
     }
     const mayBeWrongMethod =
       !allowedMethods.includes(type) ||
@@ -137,6 +141,7 @@ export class Authenticator {
       return;
     }
     if (!sentPassword && !sentAnswers) {
+      // The server lists keyboard-interactive but has no question to ask.
       this.isInteractiveUsable = false;
       return;
     }

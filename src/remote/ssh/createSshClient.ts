@@ -16,7 +16,7 @@ import {
   type ConnectionConfig,
 } from './establishConnection';
 import { Lifetime } from './Lifetime';
-import { monitorLink, type Ping } from './monitorLink';
+import { monitorLink, type Link } from './monitorLink';
 import { openTunnelStream } from './openTunnelStream';
 import { createSessionChannel } from './sessionChannel';
 
@@ -44,7 +44,7 @@ export function createSshClient(config: ConnectionConfig): SshClient {
   const lifetime = new Lifetime();
   let isAuthenticated = false;
   let maxCommandBytes = MAX_COMMAND_BYTES;
-  let ping: Ping | null = null;
+  let link: Link | undefined;
 
   function dropConnection(reason: string): void {
     if (isAuthenticated && !lifetime.hasEnded) {
@@ -103,7 +103,8 @@ export function createSshClient(config: ConnectionConfig): SshClient {
       if (greeting.startsWith('SSH-2.0-dropbear')) {
         maxCommandBytes = MAX_DROPBEAR_COMMAND_BYTES;
       }
-      ping = monitorLink({
+      link = monitorLink({
+        outerLink: config.outerLink,
         client,
         socket,
         lifetime,
@@ -112,13 +113,13 @@ export function createSshClient(config: ConnectionConfig): SshClient {
       });
     },
     async ping(timeoutMs) {
-      if (!ping) {
+      if (!link) {
         throw new AppError(
           'connectionClosed',
           'ping was called before connect resolved',
         );
       }
-      return ping(timeoutMs);
+      return link.ping(timeoutMs);
     },
     openShell: (size, listener) =>
       openChannel(listener, callback =>
@@ -153,6 +154,7 @@ export function createSshClient(config: ConnectionConfig): SshClient {
         timeouts: config.timeouts,
         options,
         listener,
+        outerLink: link,
       });
     },
     async close() {

@@ -14,6 +14,7 @@ import type { OpenStream } from '../tcp';
 import { selectAlgorithms } from './algorithms';
 import { Authenticator } from './Authenticator';
 import type { Lifetime } from './Lifetime';
+import type { Link } from './monitorLink';
 import type { SshTimeouts } from './timeouts';
 
 export interface ConnectionConfig {
@@ -21,6 +22,7 @@ export interface ConnectionConfig {
   timeouts: SshTimeouts;
   options: SshOptions;
   listener: SshListener;
+  outerLink?: Link;
 }
 
 interface EstablishedConnection {
@@ -102,17 +104,23 @@ export async function establishConnection(
     return answer;
   }
 
-  /** ssh2 also calls this for each re-key, when the key must still be the same. */
-  async function requireTrustedKey(blob: Buffer): Promise<void> {
-    const isTrusted =
-      trustedBlob?.equals(blob) ??
-      (await waitForAnswer(listener.verifyHostKey(describeHostKey(blob))));
-    if (isTrusted !== true) {
-      throw new AppError('hostKeyNotTrusted', 'Host key verification failed', {
-        address: formatAddress(options),
-      });
+  /** Must return `undefined`: ssh2 treats a returned promise as approval. */
+  function verifyHostKey(blob: Buffer, verify: VerifyCallback): void {
+    if (trustedBlob) {
+      // A re-key. The answer has to be synchronous, because packets under the new keys follow at once.
+      verify(trustedBlob.equals(blob));
+      return;
     }
-    trustedBlob = blob;
+    waitForAnswer(listener.verifyHostKey(describeHostKey(blob)))
+      .then(isTrusted => {
+        if (isTrusted === true) {
+          trustedBlob = blob;
+          verify(true);
+        } else {
+          failLogin('hostKeyNotTrusted');
+        }
+      })
+      .catch(onError);
   }
 
   const authenticator = new Authenticator({
@@ -147,16 +155,15 @@ export async function establishConnection(
             algorithms: selectAlgorithms(options.trustedKeyAlgorithm),
             // ssh2's own timeout would keep running while the user answers a prompt.
             readyTimeout: 0,
-            // Must return undefined: ssh2 treats a returned promise as approval.
-            hostVerifier: (blob: Buffer, verify: VerifyCallback) => {
-              requireTrustedKey(blob)
-                .then(() => verify(true))
-                .catch(onError);
-            },
+            hostVerifier: verifyHostKey,
             authHandler,
           });
           socket.once('data', (chunk: Buffer) => {
             greeting = chunk.toString('latin1', 0, MAX_IDENTIFICATION_BYTES);
+            // FTP and SMTP servers would keep the connection open until the timeout.
+            if (/^220[ -]/.test(greeting)) {
+              failLogin('notAnSshServer');
+            }
           });
         }),
     );

@@ -1,5 +1,6 @@
 import type { Duplex } from 'stream';
 import type { Client } from 'ssh2';
+import type { SshClient } from '../../platform/remote/ssh';
 import type { Lifetime } from './Lifetime';
 import type { SshTimeouts } from './timeouts';
 
@@ -9,13 +10,15 @@ import type { SshTimeouts } from './timeouts';
  */
 const TICKS_PER_IDLE_PERIOD = 4;
 
-export type Ping = (timeoutMs: number) => Promise<number>;
+export type Link = Pick<SshClient, 'ping'>;
 
 interface Dependencies {
   client: Client;
   socket: Duplex;
   lifetime: Lifetime;
   timeouts: SshTimeouts;
+  /** The jump host's connection, which carries this one. */
+  outerLink?: Link;
   onTimeout(): void;
 }
 
@@ -25,15 +28,28 @@ export function monitorLink({
   socket,
   lifetime,
   timeouts,
+  outerLink,
   onTimeout,
-}: Dependencies): Ping {
+}: Dependencies): Link {
   const tickMs = timeouts.keepaliveIdleMs / TICKS_PER_IDLE_PERIOD;
-  const pendingPings = new Set<{ timeoutMs: number; ageMs: number }>();
+  const pendingPings = new Set<{
+    timeoutMs: number;
+    ageMs: number;
+    isQueued: boolean;
+  }>();
   let silenceMs = 0;
 
-  const ping: Ping = async timeoutMs => {
+  async function ping(timeoutMs: number): Promise<number> {
     const startedAt = Date.now();
-    const pendingPing = { timeoutMs, ageMs: 0 };
+    const pendingPing = {
+      timeoutMs,
+      ageMs: 0,
+      isQueued: outerLink !== undefined,
+    };
+    // The reply may queue behind the jump host's own transfers, so time counts from the jump host's reply.
+    outerLink?.ping(timeoutMs).then(() => {
+      pendingPing.isQueued = false;
+    }, onTimeout);
     pendingPings.add(pendingPing);
     try {
       // ssh2 exposes no ping. Cancelling a forward that does not exist is a global request with no effect.
@@ -45,12 +61,12 @@ export function monitorLink({
     } finally {
       pendingPings.delete(pendingPing);
     }
-  };
+  }
 
   const timer = setInterval(() => {
     silenceMs += tickMs;
     for (const pendingPing of pendingPings) {
-      pendingPing.ageMs += tickMs;
+      pendingPing.ageMs += pendingPing.isQueued ? 0 : tickMs;
       if (Math.min(silenceMs, pendingPing.ageMs) >= pendingPing.timeoutMs) {
         onTimeout();
       }
@@ -63,5 +79,5 @@ export function monitorLink({
   socket.on('data', () => {
     silenceMs = 0;
   });
-  return ping;
+  return { ping };
 }

@@ -16,7 +16,7 @@ interface Consumer {
 }
 
 /** Network failures. Anything else, such as a refused login or a changed key, is never retried. */
-function isTransientError(error: AppError): boolean {
+export function isTransientError(error: AppError): boolean {
   return hasErrorCode(
     error,
     'connectionFailed',

@@ -15,6 +15,12 @@ export interface CredentialSources {
   memory: LoginMemory;
 }
 
+/** What the user entered for a login that the server accepted. */
+export interface AcceptedAnswers {
+  password?: string;
+  keyId?: string;
+}
+
 /** The keys on this device that `host` is set to use, best first. */
 export function listLoginKeyIds(
   { keys, memory }: Pick<CredentialSources, 'keys' | 'memory'>,
@@ -31,15 +37,21 @@ export function listLoginKeyIds(
 
 /** Answers one login's questions from storage where it can, and otherwise asks the user. */
 export class LoginCredentials {
-  private passwordAnswer: PromptAnswer<'password'> | null = null;
-  private keyAnswer: PromptAnswer<'missingKey'> | null = null;
+  private passwordAnswer: PromptAnswer<'password'> | null;
+  private keyAnswer: PromptAnswer<'missingKey'> | null;
+  private savedPassword: string | undefined;
   private wasChallenged = false;
 
   constructor(
     private readonly sources: CredentialSources,
     private readonly host: Host,
     private readonly prompter: LoginPrompter,
-  ) {}
+    { password, keyId }: AcceptedAnswers = {},
+  ) {
+    this.passwordAnswer =
+      password === undefined ? null : { password, shouldSave: false };
+    this.keyAnswer = keyId === undefined ? null : { keyId, shouldSave: false };
+  }
 
   async verifyHostKey(hostKey: HostKey): Promise<boolean> {
     const { memory } = this.sources;
@@ -107,6 +119,18 @@ export class LoginCredentials {
     return this.prompter.askUser('challenge', { challenge });
   }
 
+  /** The answers that the user chose not to save, which a reconnect would otherwise ask for again. */
+  getUnsavedAnswers(): AcceptedAnswers {
+    const { passwordAnswer, keyAnswer } = this;
+    const isPasswordSaved =
+      passwordAnswer?.shouldSave ||
+      passwordAnswer?.password === this.savedPassword;
+    return {
+      password: isPasswordSaved ? undefined : passwordAnswer?.password,
+      keyId: keyAnswer?.shouldSave ? undefined : keyAnswer?.keyId,
+    };
+  }
+
   /** Call once the server has accepted the login, so that a wrong answer is never saved. */
   async saveAcceptedAnswers(): Promise<void> {
     const { hosts, memory } = this.sources;
@@ -135,6 +159,7 @@ export class LoginCredentials {
       return undefined;
     }
     const { password, endpoint } = saved;
+    this.savedPassword = password;
     if (isSameEndpoint(endpoint, this.host)) {
       return { password, shouldSave: false };
     }

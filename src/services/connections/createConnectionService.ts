@@ -10,12 +10,14 @@ import { createPromptQueue } from './createPromptQueue';
 import {
   DEFAULT_CONNECTION_DELAYS,
   HostConnection,
+  isTransientError,
   type ConnectionDelays,
 } from './HostConnection';
 import { onAbort, type Login, type LoginRequest } from './Login';
 import {
   listLoginKeyIds,
   LoginCredentials,
+  type AcceptedAnswers,
   type CredentialSources,
 } from './LoginCredentials';
 import { LoginPrompter } from './LoginPrompter';
@@ -55,10 +57,24 @@ export async function createConnectionService({
   const memory = await createLoginMemory(storage);
   const promptQueue = createPromptQueue();
   const connections = new Map<string, HostConnection>();
+  /** In memory only, until the host is disconnected, edited or refused. */
+  const unsavedAnswers = new Map<string, AcceptedAnswers>();
   /** A host with no entry is `closed`. */
   const store = createStore<{
     statuses: ReadonlyMap<string, ConnectionStatus>;
   }>(() => ({ statuses: new Map() }));
+
+  function handleStatusChange(hostId: string, status: ConnectionStatus): void {
+    if (
+      status.state === 'closed' ||
+      (status.state === 'failed' && !isTransientError(status.error))
+    ) {
+      unsavedAnswers.delete(hostId);
+    }
+    store.setState(({ statuses }) => ({
+      statuses: new Map(statuses).set(hostId, status),
+    }));
+  }
 
   function getConnection(hostId: string): HostConnection {
     let connection = connections.get(hostId);
@@ -70,11 +86,7 @@ export async function createConnectionService({
           ...delays,
         },
       );
-      connection.subscribe(status =>
-        store.setState(({ statuses }) => ({
-          statuses: new Map(statuses).set(hostId, status),
-        })),
-      );
+      connection.subscribe(status => handleStatusChange(hostId, status));
       connections.set(hostId, connection);
     }
     return connection;
@@ -126,12 +138,14 @@ export async function createConnectionService({
       { hosts, keys, secrets, memory },
       host,
       prompter,
+      unsavedAnswers.get(hostId),
     );
     const context = { host, request, prompter, credentials, memory };
     const login = await (host.protocol === 'ftp'
       ? openFtpLogin(remote, context)
       : openSshLogin(getClientFactory(host, request), context));
     if (!request.signal.aborted && request.isInteractive()) {
+      unsavedAnswers.set(hostId, credentials.getUnsavedAnswers());
       // A full disk on the device must not lock the user out. An unsaved answer is asked for again.
       await Promise.allSettled([
         credentials.saveAcceptedAnswers(),
@@ -156,12 +170,19 @@ export async function createConnectionService({
       recoverConnections();
     }
   });
-  hosts.collection.subscribeToChanges(changes => {
-    for (const { id, previous, current } of changes) {
-      if (!current) {
+  // The store changes before the record is persisted, and a reconnect in between would read the new one.
+  hosts.collection.store.subscribe((state, previousState) => {
+    for (const id of connections.keys()) {
+      const current = state.records.get(id);
+      const previous = previousState.records.get(id);
+      if (previous && !current) {
         disconnectHost(id);
-      } else if (previous) {
-        connections.get(id)?.handleHostEdit(isTargetChanged(previous, current));
+      } else if (previous && current && previous !== current) {
+        const hasNewTarget = isTargetChanged(previous, current);
+        if (hasNewTarget || previous.keyId !== current.keyId) {
+          unsavedAnswers.delete(id);
+        }
+        connections.get(id)?.handleHostEdit(hasNewTarget);
       }
     }
   });
