@@ -43,7 +43,7 @@ const actionSchema = z.object({
   diff: z.string(),
 });
 
-const failureSchema = z.object({
+export const failureSchema = z.object({
   reason: z.enum([
     'providerError',
     'sessionGone',
