@@ -29,6 +29,10 @@ export async function savePracticeHost(
     return;
   }
   const services = await getServices();
+  // A locked app stores no secret until it is unlocked, and it cannot be unlocked before it starts.
+  if (services.lock.store.getState().isLocked) {
+    return;
+  }
   const hostId = await saveHost(services, practiceHost, saved.hostId);
   for (const { password, ...fields } of practiceDatabases) {
     await services.databases.saveConnection(

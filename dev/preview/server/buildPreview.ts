@@ -17,7 +17,7 @@ export async function buildPreview(buildDirectory: string): Promise<void> {
   await build(createViteConfig(buildDirectory));
 }
 
-/** Rebuilds when a source file changes. Resolves after the first build, or rejects if it fails. */
+/** Rebuilds when a source file changes. After the first build, resolves to a subscribe function. */
 export async function watchPreview(buildDirectory: string) {
   const builds = createEmitter();
   const { build, mergeConfig } = await import('vite');
@@ -36,5 +36,5 @@ export async function watchPreview(buildDirectory: string) {
       }
     });
   });
-  return { subscribeToBuilds: builds.subscribe, stop: () => watcher.close() };
+  return builds.subscribe;
 }

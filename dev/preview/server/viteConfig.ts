@@ -56,7 +56,7 @@ export function createViteConfig(outputDirectory: string): InlineConfig {
       ),
       createWorkletsPlugin(
         /react-native-(gesture-handler|keyboard-controller)\/.*\.js$/,
-        /\buse(Animated\w+|DerivedValue)\(|["']worklet["']/,
+        /\buse(Animated\w+|DerivedValue)\(/,
       ),
     ],
     build: {
