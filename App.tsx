@@ -1,5 +1,4 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
@@ -24,6 +23,9 @@ const QUERY_DEFAULTS = {
   mutations: { networkMode: 'always', gcTime: 0 },
 } as const;
 
+// Caches the services too. It outlives `App`, which remounts when Android recreates the Activity.
+const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
+
 function AppContent({ platform }: { platform: Platform }) {
   const theme = useSetting('theme');
   const accent = useSetting('accent');
@@ -43,9 +45,6 @@ function AppContent({ platform }: { platform: Platform }) {
 }
 
 export function App({ platform }: { platform: Platform }) {
-  const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: QUERY_DEFAULTS }),
-  );
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

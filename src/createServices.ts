@@ -1,3 +1,4 @@
+import { createAgentService } from './agents/createAgentService';
 import type { Platform } from './platform/Platform';
 import { createConnectionService } from './services/connections/createConnectionService';
 import { createDatabaseService } from './services/databases/createDatabaseService';
@@ -14,16 +15,19 @@ import { createSessionService } from './services/sessions/createSessionService';
 import { createSettingsService } from './services/settings/createSettingsService';
 import { createSnippetService } from './services/snippets/createSnippetService';
 import { createStorageService } from './services/storage/createStorageService';
+import { createSyncService } from './services/sync/createSyncService';
+import { createSyncSource } from './services/sync/syncSource';
 import { createTunnelService } from './services/tunnels/createTunnelService';
 import { createTerminalService } from './terminal/createTerminalService';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
+type CoreServices = Awaited<ReturnType<typeof createCoreServices>>;
 
 /** The services that every feature builds on. */
 async function createCoreServices(platform: Platform) {
   const storage = await createStorageService(platform.storage);
   const [lock, settings, plan, groups] = await Promise.all([
-    createLockService({ platform, storage }),
+    createLockService({ platform }),
     createSettingsService({ platform, storage }),
     createPlanService({ platform, storage }),
     createGroupService({ storage }),
@@ -54,50 +58,50 @@ async function createCoreServices(platform: Platform) {
   };
 }
 
-export async function createServices(platform: Platform) {
-  const core = await createCoreServices(platform);
-  const [terminal, projects, git, databases, tunnels, files, snippets] =
+/** The features that keep data per host. */
+async function createHostFeatures(core: CoreServices) {
+  const [terminal, agents, files, projects, git, databases, tunnels] =
     await Promise.all([
       createTerminalService(core),
+      createAgentService(core),
+      createFileService(core),
       createProjectService(core),
       createGitService(core),
       createDatabaseService(core),
       createTunnelService(core),
-      createFileService(core),
-      createSnippetService(core),
     ]);
   const editor = await createEditorService({ ...core, files });
+  return { terminal, agents, editor, files, projects, git, databases, tunnels };
+}
+
+export async function createServices(platform: Platform) {
+  const core = await createCoreServices(platform);
+  const [features, snippets] = await Promise.all([
+    createHostFeatures(core),
+    createSnippetService(core),
+  ]);
+  const { hosts, groups, settings, connections } = core;
+  const { terminal, agents, editor, files, tunnels } = features;
 
   // Connections are last, because the others clean up on the server.
-  for (const service of [
-    terminal,
-    projects,
-    git,
-    databases,
-    tunnels,
-    editor,
-    files,
-    core.connections,
-  ]) {
-    core.hosts.registerCleanup(service.deleteHostData);
+  for (const service of [...Object.values(features), connections]) {
+    hosts.registerCleanup(service.deleteHostData);
   }
-  const sessions = createSessionService([
-    terminal.sessionSource,
-    files.sessionSource,
-    editor.sessionSource,
-    tunnels.sessionSource,
+  const sessions = createSessionService(
+    [terminal, agents, editor, files, tunnels].map(
+      feature => feature.sessionSource,
+    ),
+  );
+  const sync = await createSyncService(core, [
+    createSyncSource('groups', groups.collection),
+    createSyncSource('hosts', hosts.collection, {
+      deleteRecord: hosts.deleteHost,
+    }),
+    createSyncSource('hosts', agents.chats, { idPrefix: 'chat' }),
+    createSyncSource('hosts', agents.memories, { idPrefix: 'agent' }),
+    createSyncSource('settings', settings.syncedCollection),
+    createSyncSource('snippets', snippets.collection),
   ]);
 
-  return {
-    ...core,
-    terminal,
-    projects,
-    git,
-    databases,
-    tunnels,
-    files,
-    snippets,
-    editor,
-    sessions,
-  };
+  return { ...core, ...features, snippets, sessions, sync };
 }

@@ -10,6 +10,7 @@ import { Companion } from '../components/companion/Companion';
 import type { OpenHostDestination } from '../components/hosts/hostDestination';
 import { HostList } from '../components/hosts/HostList';
 import { UnreadableRecordsBanner } from '../components/hosts/UnreadableRecordsBanner';
+import { SyncAttentionBanner } from '../components/sync/SyncAttentionBanner';
 import {
   Chip,
   EmptyState,
@@ -28,6 +29,7 @@ interface Props {
   groupId: string | undefined;
   onAddHost(): void;
   onManageGroups(): void;
+  onOpenSync(): void;
   onOpen: OpenHostDestination;
 }
 
@@ -35,6 +37,7 @@ export function HostsScreen({
   groupId,
   onAddHost,
   onManageGroups,
+  onOpenSync,
   onOpen,
 }: Props) {
   const { t } = useTranslation();
@@ -113,7 +116,12 @@ export function HostsScreen({
     <Screen
       title={group?.name ?? t('hosts.title')}
       actions={headerActions}
-      banner={<UnreadableRecordsBanner />}
+      banner={
+        <>
+          <UnreadableRecordsBanner />
+          <SyncAttentionBanner onOpenSync={onOpenSync} />
+        </>
+      }
     >
       {hasHosts && (
         <View style={styles.filters}>

@@ -15,14 +15,18 @@ export function SessionRow({ session, onOpen }: Props) {
   const { confirmAction, showError } = useDialogs();
   const hostName = useHost(session.hostId)?.name ?? t('sessions.deletedHost');
   const kind = t(`sessions.kinds.${session.kind}`);
-  const state = t(`sessions.states.${session.state}`);
+  const isTerminal = session.kind === 'terminal';
+  const state =
+    isTerminal && session.state === 'unread'
+      ? t('sessions.newOutput')
+      : t(`sessions.states.${session.state}`);
   const sessionName = t('sessions.name', { kind, host: hostName });
-  const title =
-    session.title && session.title !== hostName ? session.title : kind;
+  const title = isTerminal
+    ? `${kind} ${session.title ?? ''}`.trim()
+    : session.title || kind;
 
   async function closeSession() {
-    const endsRemoteProcesses =
-      session.kind === 'terminal' && session.state !== 'closed';
+    const endsRemoteProcesses = isTerminal && session.state !== 'closed';
     const isConfirmed =
       !endsRemoteProcesses ||
       (await confirmAction({

@@ -10,6 +10,7 @@ export const sessions = {
   close: 'Close {{session}}',
   closeTerminalTitle: 'Close this terminal on {{host}}?',
   closeTerminalMessage: 'Its shell and whatever runs in it will end.',
+  newOutput: 'New output',
   kinds: {
     terminal: 'Terminal',
     files: 'Files',

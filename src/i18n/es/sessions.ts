@@ -13,6 +13,7 @@ export const sessions: typeof en.sessions = {
   closeTerminalTitle: '¿Cerrar esta terminal en {{host}}?',
   closeTerminalMessage:
     'Terminarán su shell y todo lo que se esté ejecutando en ella.',
+  newOutput: 'Salida nueva',
   kinds: {
     terminal: 'Terminal',
     files: 'Archivos',

@@ -34,6 +34,7 @@ export function HomeRoute({ route }: RouteProps<'Home'>) {
             groupId={groupId}
             onAddHost={() => openRoute('HostEditor', { groupId })}
             onManageGroups={() => openRoute('Groups')}
+            onOpenSync={() => openRoute('Sync')}
             onOpen={openHostDestination}
           />
         )}

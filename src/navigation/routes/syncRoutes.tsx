@@ -1,1 +1,9 @@
-export const syncRoutes = {};
+import { SyncScreen } from '../../screens/SyncScreen';
+import type { RouteProps } from '../routeParams';
+import { withProGate } from '../withProGate';
+
+function SyncRoute({ navigation }: RouteProps<'Sync'>) {
+  return <SyncScreen onBack={navigation.goBack} />;
+}
+
+export const syncRoutes = { Sync: withProGate(SyncRoute) };
