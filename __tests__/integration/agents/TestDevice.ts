@@ -51,6 +51,11 @@ export class TestDevice {
     return this.agents.setup.store.getState().hosts.get(this.hostId);
   }
 
+  get isConnected() {
+    const { statuses } = this.services.connections.store.getState();
+    return statuses.get(this.hostId)?.state === 'connected';
+  }
+
   get chatId() {
     return this.host.currentChat!.id;
   }
@@ -77,6 +82,11 @@ export class TestDevice {
 
   leaveChat(): void {
     this.releases.splice(0).forEach(release => release());
+  }
+
+  attachImage(image: { name: string; content: Uint8Array }): Promise<void> {
+    this.platform.controls.queuePickedFiles([image]);
+    return this.chat.attachImages();
   }
 
   async sendText(text: string): Promise<void> {

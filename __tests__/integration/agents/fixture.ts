@@ -8,6 +8,7 @@ import {
   type ScriptedModel,
 } from '../../../dev/agents/startScriptedModel';
 import { startDelayProxy } from '../../../dev/servers/delayProxy';
+import { SYSTEM_PATH } from '../../../dev/servers/support/unprivileged';
 import type { AgentId } from '../../../src/agents/agentIds';
 import { TestDevice } from './TestDevice';
 
@@ -76,6 +77,46 @@ export function setUpAgentFixture() {
         device: await fixture.openChat(agent, server, { port: proxy.port }),
       };
     },
+
+    /** Another device, given the records that sync would bring it. */
+    async openSecondDevice(
+      first: TestDevice,
+      server = fixture.server,
+    ): Promise<TestDevice> {
+      const second = await fixture.installApp(server);
+      const { hostId } = second;
+      await second.agents.chats.saveRecords(
+        first.agents.chats.listRecords().map(chat => ({ ...chat, hostId })),
+      );
+      await second.agents.memories.saveRecord({
+        ...first.agents.memories.getRecord(first.hostId)!,
+        id: hostId,
+      });
+      await second.openChat();
+      return second;
+    },
+
+    getLogPath: (device: TestDevice) =>
+      fixture.server.resolvePath(`.paguro/chats/${device.chatId}/log`),
+    readLog: (device: TestDevice) =>
+      fixture.server.readFile(fixture.getLogPath(device)),
+
+    /** Practice accounts share a uid, so a server's processes are told apart by HOME. */
+    async listCommandLines(server = fixture.server): Promise<string[]> {
+      const output = await server.runCommand(`PATH=${SYSTEM_PATH}
+      for file in $(grep -lzx "HOME=$HOME" /proc/[0-9]*/environ); do
+        tr '\\0\\n' '  ' <\${file%environ}cmdline; echo
+      done`);
+      return output.split('\n');
+    },
+
+    /** As a power cut does: all are halted first, so that none can record another's end. */
+    killRunProcesses: (runId: string) =>
+      fixture.server.runCommand(
+        `pids=$(grep -ls "$1" /proc/[0-9]*/environ /proc/[0-9]*/cmdline | cut -d / -f 3 | grep -vx $$)
+        kill -STOP $pids; kill -KILL $pids; true`,
+        [runId],
+      ),
 
     hasFile: (path: string, server = fixture.server) =>
       existsSync(server.resolvePath(path)),
