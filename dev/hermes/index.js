@@ -12,7 +12,12 @@ import { Server, utils } from 'ssh2';
 import { createRemote } from '../../src/remote/createRemote';
 import { decodeUtf8, encodeUtf8 } from '../../src/utils/utf8';
 
-const SSH_OPTIONS = { hostname: '127.0.0.1', port: 22, username: 'crab', authMethod: 'password' };
+const SSH_OPTIONS = {
+  hostname: '127.0.0.1',
+  port: 22,
+  username: 'crab',
+  authMethod: 'password',
+};
 const PASSWORD = 'contraseña';
 /** Longer than one SSH packet. */
 const ECHO_TEXT = 'año 🦀 '.repeat(5000);
@@ -45,7 +50,11 @@ async function checkSshRoundTrip() {
   const chunks = [];
   let onClose;
   const closed = new Promise(resolve => (onClose = resolve));
-  const channel = await client.openExec('cat', { onStdout: chunk => chunks.push(chunk), onStderr() {}, onClose });
+  const channel = await client.openExec('cat', {
+    onStdout: chunk => chunks.push(chunk),
+    onStderr() {},
+    onClose,
+  });
   await channel.write(encodeUtf8(ECHO_TEXT));
   await channel.closeStdin();
   await closed;

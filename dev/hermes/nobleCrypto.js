@@ -37,7 +37,10 @@ function generateKeyPairSync(type, options) {
     return options ? der.buffer : createKeyObject(der);
   }
   return {
-    publicKey: encodeKey(`302a30050603${oid}032100`, curve.getPublicKey(secretKey)),
+    publicKey: encodeKey(
+      `302a30050603${oid}032100`,
+      curve.getPublicKey(secretKey),
+    ),
     privateKey: encodeKey(`302e02010030050603${oid}04220420`, secretKey),
   };
 }
@@ -62,7 +65,8 @@ function createGcmCipher(_name, key, iv) {
   let input = Buffer.alloc(0);
   let associatedData;
   let expectedTag;
-  const encryptInput = () => Buffer.from(gcm(key, nonce, associatedData).encrypt(input));
+  const encryptInput = () =>
+    Buffer.from(gcm(key, nonce, associatedData).encrypt(input));
   return {
     setAutoPadding() {},
     setAAD: data => (associatedData = Buffer.from(data)),
@@ -74,7 +78,9 @@ function createGcmCipher(_name, key, iv) {
     },
     final() {
       if (expectedTag) {
-        gcm(key, nonce, associatedData).decrypt(Buffer.concat([input, expectedTag]));
+        gcm(key, nonce, associatedData).decrypt(
+          Buffer.concat([input, expectedTag]),
+        );
       }
       return Buffer.alloc(0);
     },
@@ -86,7 +92,13 @@ function createGcmCipher(_name, key, iv) {
  * ArrayBuffer keys. Its random numbers are not secure.
  */
 export const nobleCrypto = {
-  getCiphers: () => ['AES-128-GCM', 'AES-256-GCM', 'AES-128-CTR', 'AES-192-CTR', 'AES-256-CTR'],
+  getCiphers: () => [
+    'AES-128-GCM',
+    'AES-256-GCM',
+    'AES-128-CTR',
+    'AES-192-CTR',
+    'AES-256-CTR',
+  ],
   getHashes: () => ['SHA2-256'],
   getCurves: () => [],
   randomBytes,
@@ -98,7 +110,8 @@ export const nobleCrypto = {
   createPublicKey: ({ key }) => createKeyObject(key),
   diffieHellman: ({ privateKey, publicKey }) =>
     Buffer.from(x25519.getSharedSecret(privateKey.rawKey, publicKey.rawKey)),
-  sign: (_algorithm, data, pem) => Buffer.from(ed25519.sign(data, readPemKey(pem))),
+  sign: (_algorithm, data, pem) =>
+    Buffer.from(ed25519.sign(data, readPemKey(pem))),
   verify(_algorithm, data, pem, signature) {
     const key = readPemKey(pem);
     const publicKey = pem.includes('PRIVATE') ? ed25519.getPublicKey(key) : key;

@@ -1,4 +1,9 @@
 // Gives the bare Hermes command line what React Native and its native modules give the app.
+const {
+  AbortController,
+  AbortSignal,
+} = require('abort-controller/dist/abort-controller');
+
 const nativeModules = {
   PlatformConstants: { getConstants: () => ({}) },
 };
@@ -16,7 +21,8 @@ Object.assign(globalThis, {
   clearTimeout: ignoreTimer,
   setInterval: ignoreTimer,
   clearInterval: ignoreTimer,
-  AbortController: require('abort-controller/dist/abort-controller').AbortController,
+  AbortController,
+  AbortSignal,
   TextEncoder: require('@exodus/bytes/encoding-lite.js').TextEncoder,
 });
 

@@ -3,10 +3,12 @@ import TcpSockets from 'react-native-tcp-socket';
 import { Socket } from './Socket';
 import { createSocketError } from './socketErrors';
 
-export interface ServerOptions {
+interface ServerOptions {
   allowHalfOpen?: boolean;
   noDelay?: boolean;
 }
+
+type ConnectionListener = (socket: Socket) => void;
 
 type ListenArguments =
   | [options: { host: string; port: number }, onListening?: () => void]
@@ -16,8 +18,15 @@ type ListenArguments =
 export class Server extends EventEmitter {
   private readonly nativeServer = new TcpSockets.Server();
 
-  constructor({ allowHalfOpen, noDelay = false }: ServerOptions = {}) {
+  constructor(
+    ...args: [ConnectionListener] | [ServerOptions, ConnectionListener]
+  ) {
     super();
+    const [{ allowHalfOpen, noDelay = false }, onConnection]: [
+      ServerOptions,
+      ConnectionListener,
+    ] = args.length === 1 ? [{}, args[0]] : args;
+    this.on('connection', onConnection);
     this.nativeServer
       .on('connection', nativeSocket => {
         const socket = new Socket({ allowHalfOpen, nativeSocket });

@@ -1,8 +1,6 @@
 import TcpSockets from 'react-native-tcp-socket';
-import { Server, type ServerOptions } from './Server';
+import { Server } from './Server';
 import { Socket } from './Socket';
-
-type ConnectionListener = (socket: Socket) => void;
 
 export const { isIP, isIPv4, isIPv6 } = TcpSockets;
 
@@ -11,14 +9,9 @@ export function connect(...args: Parameters<Socket['connect']>): Socket {
 }
 
 export function createServer(
-  optionsOrListener?: ServerOptions | ConnectionListener,
-  onConnection?: ConnectionListener,
+  ...args: ConstructorParameters<typeof Server>
 ): Server {
-  if (typeof optionsOrListener === 'function') {
-    return createServer({}, optionsOrListener);
-  }
-  const server = new Server(optionsOrListener);
-  return onConnection ? server.on('connection', onConnection) : server;
+  return new Server(...args);
 }
 
 export { connect as createConnection, Server, Socket };

@@ -26,6 +26,6 @@ export interface Device {
   locale: string;
   appVersion: string;
   setKeepAwake(enabled: boolean): void;
-  isScreenReaderEnabled?(): Promise<boolean>;
+  isScreenReaderEnabled(): Promise<boolean>;
   openSystemBrowser(url: string): Promise<void>;
 }

@@ -2,7 +2,10 @@ import type { EventEmitter } from 'node:events';
 import net from 'node:net';
 
 /** The native side of react-native-tcp-socket on Node's sockets, as its Java and Objective-C behave. */
-export function createNativeSockets(os: 'android' | 'ios', events: EventEmitter) {
+export function createNativeSockets(
+  os: 'android' | 'ios',
+  events: EventEmitter,
+) {
   const handles = new Map();
 
   function getHandle(id: number) {
@@ -12,7 +15,13 @@ export function createNativeSockets(os: 'android' | 'ios', events: EventEmitter)
     return handles.get(id);
   }
 
-  function getAddresses({ localAddress, localPort, remoteAddress, remotePort, remoteFamily }: net.Socket) {
+  function getAddresses({
+    localAddress,
+    localPort,
+    remoteAddress,
+    remotePort,
+    remoteFamily,
+  }: net.Socket) {
     return { localAddress, localPort, remoteAddress, remotePort, remoteFamily };
   }
 
@@ -28,8 +37,12 @@ export function createNativeSockets(os: 'android' | 'ios', events: EventEmitter)
 
   function registerSocket(id: number, socket: net.Socket) {
     handles.set(id, socket);
-    socket.on('data', data => events.emit('data', { id, data: data.toString('base64') }));
-    socket.on('end', () => (os === 'ios' ? closeSocket(id) : events.emit('end', { id })));
+    socket.on('data', data =>
+      events.emit('data', { id, data: data.toString('base64') }),
+    );
+    socket.on('end', () =>
+      os === 'ios' ? closeSocket(id) : events.emit('end', { id }),
+    );
     socket.on('error', error => emitError(id, error));
     socket.on('close', () => events.emit('close', { id }));
   }
@@ -56,11 +69,18 @@ export function createNativeSockets(os: 'android' | 'ios', events: EventEmitter)
       server.on('error', error => emitError(id, error));
       server.listen(port, host, () => {
         handles.set(id, server);
-        events.emit('listening', { id, connection: { localAddress: host, localPort: port } });
+        events.emit('listening', {
+          id,
+          connection: { localAddress: host, localPort: port },
+        });
       });
     },
     write: (id, data, msgId) =>
-      getHandle(id)?.write(data, 'base64', error => error || events.emit('written', { id, msgId })),
+      getHandle(id)?.write(
+        data,
+        'base64',
+        error => error || events.emit('written', { id, msgId }),
+      ),
     close(id) {
       getHandle(id)?.close();
       handles.delete(id);

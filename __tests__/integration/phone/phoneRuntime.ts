@@ -15,7 +15,11 @@ const polyfillPlugin = {
     onResolve({ filter: /./ }, ({ path: moduleName, kind, pluginData }) => {
       const polyfill = findPolyfill(moduleName);
       return polyfill && pluginData !== 'resolved'
-        ? resolve(polyfill, { kind, resolveDir: PROJECT_DIRECTORY, pluginData: 'resolved' })
+        ? resolve(polyfill, {
+            kind,
+            resolveDir: PROJECT_DIRECTORY,
+            pluginData: 'resolved',
+          })
         : undefined;
     });
   },
@@ -43,7 +47,12 @@ function convertBuffers(value, context) {
   if (Buffer.isBuffer(value)) {
     return context.Buffer.from(value);
   }
-  if (typeof value !== 'object' || value === null || Array.isArray(value) || ArrayBuffer.isView(value)) {
+  if (
+    typeof value !== 'object' ||
+    value === null ||
+    Array.isArray(value) ||
+    ArrayBuffer.isView(value)
+  ) {
     return value;
   }
   return new Proxy(value, {
@@ -64,9 +73,11 @@ export function startPhoneRuntime(script: vm.Script, os: 'android' | 'ios') {
   const sockets = createNativeSockets(os, events);
   const quickBase64 = {
     base64FromArrayBuffer: buffer => Buffer.from(buffer).toString('base64'),
-    base64ToArrayBuffer: text => new Uint8Array(Buffer.from(text, 'base64')).buffer,
+    base64ToArrayBuffer: text =>
+      new Uint8Array(Buffer.from(text, 'base64')).buffer,
   };
   const reactNative = {
+    Platform: { OS: os },
     NativeModules: { TcpSockets: sockets },
     TurboModuleRegistry: { getEnforcing: () => quickBase64 },
     NativeEventEmitter: class {
@@ -78,24 +89,34 @@ export function startPhoneRuntime(script: vm.Script, os: 'android' | 'ios') {
   };
   const context = vm.createContext({
     require: () => reactNative,
+    module: {},
     process: { env: {} },
     setTimeout: (...args) => Number(setTimeout(...args)),
     setInterval: (...args) => Number(setInterval(...args)),
-    setImmediate: (callback, ...args) => queueMicrotask(() => callback(...args)),
+    setImmediate: (callback, ...args) =>
+      queueMicrotask(() => callback(...args)),
     clearTimeout,
     clearInterval,
     queueMicrotask,
     AbortController,
     AbortSignal,
     TextEncoder,
+    // esbuild picks the TextDecoder polyfill's browser build, which wraps the engine's.
+    TextDecoder,
     console,
     performance,
   });
   vm.runInContext('var self = this, global = this;', context);
   context.crypto = convertBuffers(
-    { ...nodeCrypto, getRandomValues: bytes => nodeCrypto.randomFillSync(bytes) },
+    {
+      ...nodeCrypto,
+      getRandomValues: bytes => nodeCrypto.randomFillSync(bytes),
+    },
     context,
   );
   script.runInContext(context);
-  return { remote: context.remote as Remote, getOpenSocketCount: sockets.getOpenCount };
+  return {
+    remote: context.remote as Remote,
+    getOpenSocketCount: sockets.getOpenCount,
+  };
 }

@@ -41,7 +41,11 @@ export function LockGate({ children }: { children: ReactNode }) {
       <View
         collapsable={false}
         aria-hidden={isHidden}
-        style={[styles.fill, isHidden && styles.hidden]}
+        style={[
+          styles.fill,
+          isHidden && styles.hidden,
+          isLocked && styles.locked,
+        ]}
       >
         {children}
       </View>
@@ -52,5 +56,6 @@ export function LockGate({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  hidden: { opacity: 0 },
+  locked: { pointerEvents: 'none' },
 });

@@ -3,9 +3,11 @@ import { WebView, type WebViewNavigation } from 'react-native-webview';
 import type { BrowserViewProps } from '../webViews';
 import { ALL_ORIGINS } from './PageView';
 
+const TUNNEL_URL_PATTERN = /^http:\/\/(127\.0\.0\.1|localhost)(:\d+)?(\/|$)/;
+
 /** iOS also asks about iframes, which can be `about:blank` or `about:srcdoc`. */
-function isWebPage({ url }: WebViewNavigation): boolean {
-  return /^(https?|about):/i.test(url);
+function isAllowedUrl({ url }: WebViewNavigation): boolean {
+  return /^(https|about):/.test(url) || TUNNEL_URL_PATTERN.test(url);
 }
 
 export function BrowserView({
@@ -32,7 +34,7 @@ export function BrowserView({
       // Tunnels to different servers share the host 127.0.0.1, and must not share its cookies.
       incognito
       originWhitelist={ALL_ORIGINS}
-      onShouldStartLoadWithRequest={isWebPage}
+      onShouldStartLoadWithRequest={isAllowedUrl}
       onNavigationStateChange={navigation => onUrlChange(navigation.url)}
       onLoadProgress={event => onLoadingChange(event.nativeEvent.progress < 1)}
       onLoadEnd={() => onLoadingChange(false)}

@@ -2,7 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import { dirname } from 'path-browserify';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import { createTaskQueue } from '../../utils/createTaskQueue';
-import { decodeUtf8, encodeUtf8 } from '../../utils/utf8';
+import { encodeUtf8 } from '../../utils/utf8';
 import type { DeviceFiles } from '../DeviceFiles';
 
 const DATA_DIRECTORY = `${fs.DocumentDirectoryPath}/data`;
@@ -32,7 +32,8 @@ export const deviceFiles: DeviceFiles = {
     if (!(await fs.exists(path))) {
       return null;
     }
-    return decodeUtf8(toByteArray(await fs.readFile(path, 'base64')));
+    const bytes = toByteArray(await fs.readFile(path, 'base64'));
+    return new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes);
   },
 
   writeText: (path, text) =>

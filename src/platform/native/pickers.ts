@@ -9,6 +9,7 @@ import {
 } from '@react-native-documents/picker';
 import { basename } from 'path-browserify';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
+import { createId } from '../../utils/createId';
 import { AppError } from '../../utils/errors';
 import type { PickedFile, Pickers } from '../Pickers';
 import { deviceFiles } from './deviceFiles';
@@ -35,9 +36,15 @@ function ignoreCancellation(error: unknown): [] {
 /** Android's picker returns a content URI that is readable only for a short time. */
 async function copyToSandbox({
   uri,
-  name,
-}: DocumentPickerResponse): Promise<PickedFile> {
-  const fileName = basename(name ?? 'file');
+  size,
+}: DocumentPickerResponse): Promise<string> {
+  const fileName = createId();
+  // On Android, keepLocalCopy reports a copy of zero bytes as a failure.
+  if (size === 0 && uri.startsWith('content:')) {
+    const path = `${fs.CachesDirectoryPath}/${fileName}`;
+    await fs.copyFile(uri, path);
+    return path;
+  }
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName }],
     destination: 'cachesDirectory',
@@ -45,8 +52,16 @@ async function copyToSandbox({
   if (copy.status === 'error') {
     throw new Error(copy.copyError);
   }
-  const path = toPath(copy.localUri);
-  return { name: fileName, path, size: (await fs.stat(path)).size };
+  return toPath(copy.localUri);
+}
+
+async function toPickedFile(
+  document: DocumentPickerResponse,
+): Promise<PickedFile> {
+  const path = await copyToSandbox(document);
+  const { size } = await fs.stat(path);
+  // iOS reports names in decomposed form, which a server treats as different names.
+  return { name: basename(document.name ?? path).normalize('NFC'), path, size };
 }
 
 function toPickedImage({ uri = '', fileSize = 0 }: Asset): PickedFile {
@@ -59,7 +74,7 @@ export const pickers: Pickers = {
     const documents = await pick({ allowMultiSelection: allowMultiple }).catch(
       ignoreCancellation,
     );
-    return Promise.all(documents.map(copyToSandbox));
+    return Promise.all(documents.map(toPickedFile));
   },
 
   async pickImages({ maxCount, maxDimension }) {
@@ -95,7 +110,8 @@ export const pickers: Pickers = {
         mimeType: 'application/octet-stream',
         copy: true,
       }).catch(ignoreCancellation);
-      if (document?.error) {
+      // Android also reports an error after it has saved an empty file.
+      if (document?.error && (await fs.stat(sourcePath)).size > 0) {
         throw new Error(document.error);
       }
       return document !== undefined;
