@@ -15,7 +15,6 @@ export type LockService = Awaited<ReturnType<typeof createLockService>>;
 
 interface Dependencies {
   platform: SecurityPlatform & Pick<Platform, 'storage' | 'lifecycle'>;
-  storage?: unknown;
 }
 
 /** Each `reason` parameter is the text of the system prompt that the call shows. */
