@@ -4,6 +4,7 @@ import { createTaskQueue } from '../../utils/createTaskQueue';
 import { AppError } from '../../utils/errors';
 import { formatAddress } from '../../utils/formatAddress';
 import { classifyConnectError } from '../tcp';
+import { deferDataErrors } from './deferDataErrors';
 import {
   classifyCommandError,
   classifyLoginError,
@@ -74,6 +75,7 @@ export class FtpSession {
 
   private async openClient(): Promise<Client> {
     const client = new Client(this.timeouts.replyMs);
+    deferDataErrors(client);
     this.client = client;
     try {
       await this.waitForGreeting(client);
@@ -96,6 +98,11 @@ export class FtpSession {
     client.ftp.socket.once('connect', () => {
       isConnected = true;
     });
+    // An SSH server's greeting is no reply to basic-ftp, which would wait for its timeout.
+    client.ftp.socket.once(
+      'data',
+      text => String(text).startsWith('SSH-') && client.close(),
+    );
     try {
       await greeting;
     } catch (error) {

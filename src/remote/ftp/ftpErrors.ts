@@ -2,7 +2,7 @@ import { FTPError } from 'basic-ftp';
 import type { FtpOptions } from '../../platform/remote/fileSystem';
 import { AppError, getErrorMessage } from '../../utils/errors';
 import { formatAddress } from '../../utils/formatAddress';
-import { createFileError, type FileErrorCode } from '../fileErrors';
+import { createFileError, type FileErrorCode } from '../../utils/fileErrors';
 
 /** Reply 550 covers nearly every refusal, so the cause comes from its text. */
 const REPLY_PATTERNS: [FileErrorCode, RegExp][] = [

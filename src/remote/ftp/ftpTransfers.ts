@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer';
 import { Readable, Writable } from 'stream';
-import type { Client } from 'basic-ftp';
+import { FTPError, type Client } from 'basic-ftp';
 import {
   createByteSource,
   type ByteSource,
@@ -8,7 +8,7 @@ import {
   type UploadResult,
 } from '../../platform/remote/fileSystem';
 import { AppError } from '../../utils/errors';
-import { createFileError } from '../fileErrors';
+import { createFileError } from '../../utils/fileErrors';
 import { hasSameAttributes } from '../hasSameAttributes';
 import { ignoreNegativeReply } from './ftpErrors';
 import { getFileDetails, getModifiedTime } from './ftpMetadata';
@@ -62,7 +62,15 @@ async function storeContent(
       offset += length;
     },
   });
-  await client.uploadFrom(stream, path);
+  try {
+    await client.uploadFrom(stream, path);
+  } catch (error) {
+    if (!(error instanceof FTPError) && !client.closed) {
+      // The server broke off the data connection. Its reason, such as a full disk, is the next reply.
+      await client.send('NOOP').finally(() => client.close());
+    }
+    throw error;
+  }
 }
 
 /** Resolves to whether the file has `attributes` afterwards. FTP cannot change an owner. */

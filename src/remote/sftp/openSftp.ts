@@ -4,7 +4,7 @@ import {
   type RemoteFileSystem,
 } from '../../platform/remote/fileSystem';
 import { AppError, getErrorMessage, type ErrorCode } from '../../utils/errors';
-import { ignoreRefusal } from '../fileErrors';
+import { ignoreRefusal } from '../../utils/fileErrors';
 import { sendRequest } from './sendRequest';
 import { getFileDetails, getStat, listDirectory } from './sftpMetadata';
 import { downloadFile, uploadFile } from './sftpTransfers';

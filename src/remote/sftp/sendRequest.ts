@@ -1,5 +1,5 @@
 import { AppError, getErrorMessage } from '../../utils/errors';
-import { createFileError, type FileErrorCode } from '../fileErrors';
+import { createFileError, type FileErrorCode } from '../../utils/fileErrors';
 
 export const STATUS_END_OF_FILE = 1;
 const STATUS_UNSUPPORTED = 8;

@@ -14,7 +14,7 @@ import {
   isEntryName,
   joinPath,
 } from '../../utils/remotePath';
-import { ignoreRefusal } from '../fileErrors';
+import { ignoreRefusal } from '../../utils/fileErrors';
 import { RequestWindow } from './RequestWindow';
 import { getStatusCode, sendRequest, STATUS_END_OF_FILE } from './sendRequest';
 
@@ -81,7 +81,8 @@ async function readDirectory(
       ),
     );
   const reads = new RequestWindow<FileEntryWithStats[] | null>();
-  const entries: FileEntryWithStats[] = [];
+  // A directory that changes while it is read can repeat a name.
+  const entriesByName = new Map<string, FileEntryWithStats>();
   try {
     for (let batchCount = 0; ; batchCount++) {
       // Most directories end after one batch, so the window is refilled only from the second on.
@@ -90,9 +91,9 @@ async function readDirectory(
       }
       const batch = await reads.takeResult();
       if (!batch) {
-        return entries;
+        return [...entriesByName.values()];
       }
-      entries.push(...batch);
+      batch.forEach(entry => entriesByName.set(entry.filename, entry));
     }
   } finally {
     sftp.close(handle, () => {});

@@ -3,9 +3,9 @@ import type { RemoteFileSystem } from '../../platform/remote/fileSystem';
 import { createId } from '../../utils/createId';
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { AppError, getErrorMessage, toAppError } from '../../utils/errors';
+import { createFileError } from '../../utils/fileErrors';
 import type { ConnectionService } from '../connections/createConnectionService';
 import type { SiblingFiles } from '../files/createSiblingFiles';
-import { createNotFoundError } from '../files/getFileStat';
 import { runWithFileSystem } from '../files/runWithFileSystem';
 import type { TextEdit } from './pageProtocol';
 import {
@@ -83,8 +83,7 @@ export class OpenFile {
       if (!this.content) {
         await this.fetchContent(this.tab.encoding);
       } else {
-        // The stored text stays usable offline, and a save checks the server again.
-        await this.refreshContent(this.content).catch(() => {});
+        await this.refreshContent(this.content);
       }
     });
   }
@@ -203,7 +202,7 @@ export class OpenFile {
       ),
     );
     if (!version) {
-      throw createNotFoundError(this.tab.path);
+      throw createFileError('remotePathNotFound', this.tab.path);
     }
     if (content?.document.edits.length !== editCount) {
       // The user typed during the download, and did not agree to lose that.

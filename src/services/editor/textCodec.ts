@@ -26,9 +26,18 @@ export type Encoding = z.infer<typeof encodingSchema>;
 
 /** Git's rule: a file is binary if it has a NUL within this many bytes. */
 const BINARY_PROBE_BYTES = 8_000;
+const UTF16_BYTE_ORDER_MARKS = ['fffe', 'feff'];
 
 export function areBytesEqual(a: Uint8Array, b: Uint8Array): boolean {
   return a.length === b.length && Buffer.compare(a, b) === 0;
+}
+
+function createMismatchError(encoding: Encoding): AppError {
+  return new AppError(
+    'fileEncodingMismatch',
+    `bytes are not valid ${encoding}`,
+    { encoding },
+  );
 }
 
 /** Throws unless the first bytes of a file can be text in `encoding`. */
@@ -40,29 +49,27 @@ export function rejectBinaryContent(
     !encoding.startsWith('UTF-16') &&
     firstBytes.subarray(0, BINARY_PROBE_BYTES).includes(0)
   ) {
-    throw new AppError('fileIsBinary', 'The file contains a NUL byte');
+    const signature = Buffer.from(firstBytes.subarray(0, 2)).toString('hex');
+    throw UTF16_BYTE_ORDER_MARKS.includes(signature)
+      ? createMismatchError(encoding)
+      : new AppError('fileIsBinary', 'The file contains a NUL byte');
   }
 }
 
 /** Keeps a byte order mark. Throws unless the text encodes back to exactly `bytes`. */
 export function decodeText(bytes: Uint8Array, encoding: Encoding): string {
-  const error = new AppError(
-    'fileEncodingMismatch',
-    `bytes are not valid ${encoding}`,
-    { encoding },
-  );
   if (encoding === 'UTF-8') {
     try {
       return new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(
         bytes,
       );
     } catch {
-      throw error;
+      throw createMismatchError(encoding);
     }
   }
   const text = decode(bytes, encoding, { stripBOM: false });
   if (!areBytesEqual(encode(text, encoding), bytes)) {
-    throw error;
+    throw createMismatchError(encoding);
   }
   return text;
 }

@@ -3,7 +3,8 @@ import type {
   RemoteFileSystem,
 } from '../../platform/remote/fileSystem';
 import { AppError, hasErrorCode } from '../../utils/errors';
-import { getBaseName, isEntryName, joinPath } from '../../utils/remotePath';
+import { createFileError } from '../../utils/fileErrors';
+import { isEntryName, joinPath } from '../../utils/remotePath';
 
 /** Deletions in flight at once, so that a directory does not cost a round trip per file. */
 const DELETE_BATCH_SIZE = 64;
@@ -25,9 +26,7 @@ export async function requireFreePath(
   path: string,
 ): Promise<void> {
   if ((await fileSystem.getEntryType(path)) !== null) {
-    throw new AppError('remoteNameTaken', 'path exists', {
-      name: getBaseName(path),
-    });
+    throw createFileError('remoteNameTaken', path);
   }
 }
 

@@ -1,9 +1,10 @@
 import type { DeviceFiles } from '../../platform/DeviceFiles';
 import type { RemoteFileSystem } from '../../platform/remote/fileSystem';
 import { AppError, getErrorMessage } from '../../utils/errors';
+import { createFileError } from '../../utils/fileErrors';
 import type { Sibling, SiblingFiles } from './createSiblingFiles';
 import { isRefusal, requireFreePath } from './entryOperations';
-import { createNotFoundError, getFileStat } from './getFileStat';
+import { getFileStat } from './getFileStat';
 
 export interface TransferRequest {
   hostId: string;
@@ -96,7 +97,7 @@ export async function runDownload(
 ): Promise<void> {
   const stat = await getFileStat(fileSystem, remotePath);
   if (!stat) {
-    throw createNotFoundError(remotePath);
+    throw createFileError('remotePathNotFound', remotePath);
   }
   let byteCount = 0;
   const appendChunk = async (chunk: Uint8Array) => {

@@ -1,18 +1,20 @@
-import { AppError, hasErrorCode } from '../utils/errors';
-import { getBaseName } from '../utils/remotePath';
+import { AppError, hasErrorCode } from './errors';
+import { getBaseName } from './remotePath';
 
 export type FileErrorCode =
   | 'remotePathNotFound'
   | 'remotePermissionDenied'
   | 'remoteDiskFull'
   | 'remoteWriteFailed'
-  | 'remoteOperationRefused';
+  | 'remoteOperationRefused'
+  | 'remoteNameTaken'
+  | 'remoteNotRegularFile';
 
 /** The message omits `path`, because messages can reach crash reports. */
 export function createFileError(
   code: FileErrorCode,
   path: string,
-  detail: string,
+  detail = '',
 ): AppError {
   // A name that is not UTF-8 is listed with U+FFFD, and the server knows no such name.
   const isUndecodable =
