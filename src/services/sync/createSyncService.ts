@@ -126,12 +126,15 @@ export async function createSyncService(
   const store = createStore(computeState);
   const publishState = () => store.setState(computeState());
 
+  /** Reconnects at once on a new network, without the SDK's backoff. */
   function applyNetworkState(): void {
-    if (clients) {
-      // Enabling also ends the SDK's backoff, so the queue is sent at once.
-      void (network.isConnected()
-        ? enableNetwork(clients.firestore)
-        : disableNetwork(clients.firestore));
+    if (!clients) {
+      return;
+    }
+    // `enableNetwork` on an enabled client opens a second write stream, which crashes the SDK.
+    void disableNetwork(clients.firestore);
+    if (network.isConnected()) {
+      void enableNetwork(clients.firestore);
     }
   }
 
