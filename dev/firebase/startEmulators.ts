@@ -14,6 +14,10 @@ export interface Emulators {
   stop(): Promise<void>;
 }
 
+export async function findEmulatorPorts(): Promise<EmulatorPorts> {
+  return { auth: await findFreePort(), firestore: await findFreePort() };
+}
+
 async function findFreeAddress() {
   return { host: LOOPBACK_ADDRESS, port: await findFreePort() };
 }
@@ -24,14 +28,18 @@ function writeJson(filePath: string, value: unknown): void {
 }
 
 /** Starts empty Auth and Firestore emulators on free ports, with the project's rules. */
-export async function startEmulators(): Promise<Emulators> {
+export async function startEmulators(
+  options: { ports?: EmulatorPorts; signal?: AbortSignal } = {},
+): Promise<Emulators> {
+  const { ports = await findEmulatorPorts(), signal } = options;
   const program = findProgram('firebase', 'firebase-tools, from npm');
   findProgram('java', 'default-jre-headless');
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'paguro-firebase-'));
   const emulators = {
-    auth: await findFreeAddress(),
+    auth: { host: LOOPBACK_ADDRESS, port: ports.auth },
     firestore: {
-      ...(await findFreeAddress()),
+      host: LOOPBACK_ADDRESS,
+      port: ports.firestore,
       websocketPort: await findFreePort(),
     },
     hub: await findFreeAddress(),
@@ -48,6 +56,8 @@ export async function startEmulators(): Promise<Emulators> {
     motd: { fetched: Date.now() },
   });
 
+  const removeDirectory = () =>
+    fs.rmSync(directory, { recursive: true, force: true });
   const server = await startProcess({
     program,
     args: [
@@ -71,14 +81,18 @@ export async function startEmulators(): Promise<Emulators> {
     runAsCurrentUser: true,
     isReady: output => output.includes('All emulators ready'),
     startTimeoutMs: START_TIMEOUT_MS,
+    signal,
     stopSignal: 'SIGINT',
+  }).catch(error => {
+    removeDirectory();
+    throw error;
   });
 
   return {
-    ports: { auth: emulators.auth.port, firestore: emulators.firestore.port },
+    ports,
     async stop() {
       await server.stop();
-      fs.rmSync(directory, { recursive: true, force: true });
+      removeDirectory();
     },
   };
 }

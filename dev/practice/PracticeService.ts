@@ -14,6 +14,10 @@ export interface PracticeContext {
   sshAdditions: SshAdditions[];
   /** Set for the services that start after it. */
   sshServer?: SshServer;
+  /** Aborted by Ctrl-C. */
+  signal: AbortSignal;
+  /** Lets the app and later services start without waiting for this one. */
+  continueInBackground(): void;
   stopOnExit<Resource extends Stoppable>(resource: Resource): Resource;
 }
 

@@ -3,6 +3,7 @@ import { databaseService } from './databaseService';
 import { ftpService } from './ftpService';
 import type { PracticeService } from './PracticeService';
 import { sshService } from './sshService';
+import { syncService } from './syncService';
 
 /** Started in this order. */
 export const PRACTICE_SERVICES: PracticeService[] = [
@@ -10,4 +11,5 @@ export const PRACTICE_SERVICES: PracticeService[] = [
   agentService,
   ftpService,
   databaseService,
+  syncService,
 ];

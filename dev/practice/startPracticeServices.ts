@@ -11,25 +11,37 @@ export function startPracticeServices(
   report: (name: string, lines: string[]) => void,
 ) {
   const resources: Stoppable[] = [];
-  let isStopping = false;
+  const startups: Promise<void>[] = [];
+  const controller = new AbortController();
   const context: PracticeContext = {
     previewConfig: { profile: 'practice', reloadsOnBuild: true },
     sshAdditions: services.map(service => service.sshAdditions ?? {}),
+    signal: controller.signal,
+    continueInBackground: () => undefined,
     stopOnExit(resource) {
       resources.push(resource);
       return resource;
     },
   };
 
+  async function startService(service: PracticeService): Promise<void> {
+    const lines = await service
+      .start(context)
+      .catch(error => [`not started: ${getErrorMessage(error)}`]);
+    if (!context.signal.aborted) {
+      report(service.name, lines);
+    }
+  }
+
   async function startAll() {
     for (const service of services) {
-      const lines = await service
-        .start(context)
-        .catch(error => [`not started: ${getErrorMessage(error)}`]);
-      if (isStopping) {
+      if (context.signal.aborted) {
         break;
       }
-      report(service.name, lines);
+      await new Promise<void>(resolve => {
+        context.continueInBackground = resolve;
+        startups.push(startService(service).then(resolve));
+      });
     }
     return context.previewConfig;
   }
@@ -39,9 +51,9 @@ export function startPracticeServices(
     /** Resolves once every service has started or failed. */
     previewConfig,
     async stop(): Promise<void> {
-      isStopping = true;
+      controller.abort();
       // A service that is still starting has yet to register its resources.
-      await previewConfig;
+      await Promise.all(startups);
       await Promise.allSettled(
         resources.map(async resource => resource.stop()),
       );

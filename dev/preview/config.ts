@@ -1,4 +1,5 @@
 import type { DatabaseOptions } from '../../src/platform/remote/database';
+import type { EmulatorPorts } from '../firebase/emulatorProject';
 import type { SeedHost } from './SeedHost';
 
 export const CONFIG_PATH = '/config.json';
@@ -15,5 +16,7 @@ export interface PreviewConfig {
   practiceHost?: SeedHost;
   /** Saved as connections of the practice host. */
   practiceDatabases?: DatabaseOptions[];
+  /** Without it, sync is unavailable. */
+  emulatorPorts?: EmulatorPorts;
   reloadsOnBuild?: boolean;
 }

@@ -1,5 +1,7 @@
+import { browserLocalPersistence } from 'firebase/auth';
 import type { Platform } from '../../src/platform/Platform';
 import type { Remote } from '../../src/platform/remote/Remote';
+import { createEmulatorConnector } from '../firebase/createEmulatorConnector';
 import { createStandIns } from '../standIns/createStandIns';
 import { BrowserView } from './BrowserView';
 import type { PreviewConfig } from './config';
@@ -50,6 +52,13 @@ export function createPreviewPlatform(config: PreviewConfig, remote: Remote) {
     },
     PageView: pageView.PageView,
     BrowserView,
+    connectFirebase:
+      config.emulatorPorts &&
+      createEmulatorConnector(
+        config.emulatorPorts,
+        config.profile,
+        browserLocalPersistence,
+      ),
   };
   const controls = {
     ...standIns.controls,

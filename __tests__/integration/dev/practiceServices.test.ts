@@ -28,3 +28,17 @@ test('stop ends a service that was still starting', async () => {
   await stopping;
   expect(server.stop).toHaveBeenCalledTimes(1);
 });
+
+test('a service that continues in the background delays no other', async () => {
+  const report = jest.fn();
+  function start({ continueInBackground }) {
+    continueInBackground();
+    return createDeferred().promise;
+  }
+  const services = [
+    { name: 'Slow', start },
+    { name: 'Fast', start: async () => ['ready'] },
+  ];
+  await startPracticeServices(services, report).previewConfig;
+  expect(report.mock.calls).toEqual([['Fast', ['ready']]]);
+});

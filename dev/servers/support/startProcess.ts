@@ -23,6 +23,8 @@ export interface ProcessOptions {
   /** Polled with the stdout and stderr so far. */
   isReady(output: string): boolean | Promise<boolean>;
   startTimeoutMs?: number;
+  /** Cancels the start. */
+  signal?: AbortSignal;
   stopSignal?: NodeJS.Signals;
 }
 
@@ -84,6 +86,9 @@ export async function startProcess(
   try {
     await waitUntil(
       () => {
+        if (options.signal?.aborted) {
+          throw new Error('signal was aborted');
+        }
         if (hasExited()) {
           throw new Error(`Exited with ${child.exitCode ?? child.signalCode}`);
         }
