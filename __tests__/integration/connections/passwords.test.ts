@@ -1,3 +1,5 @@
+import { startFtpServer } from '../../../dev/servers/ftpServer';
+import { AppError } from '../../../src/utils/errors';
 import {
   countLogins,
   getFailureCode,
@@ -5,6 +7,7 @@ import {
   runEcho,
   startProxy,
   startServer,
+  stopAfterTest,
   waitForState,
 } from './support';
 
@@ -65,6 +68,38 @@ test('three wrong passwords end the login, and none is saved', async () => {
 
   expect(await getFailureCode(lease)).toBe('wrongPassword');
   expect(await app.secrets.getSecret('password', lease.hostId)).toBeNull();
+});
+
+test('an FTP server has a wrong saved password replaced by the typed one', async () => {
+  const server = stopAfterTest(await startFtpServer());
+  const app = await launchApp();
+  const host = await app.addHost(server, {
+    protocol: 'ftp',
+    password: 'stale',
+  });
+  const lease = app.connections.acquireLease(host.id);
+
+  (await app.waitForPrompt('password')).submit({
+    password: server.password,
+    shouldSave: true,
+  });
+  await lease.waitUntilConnected();
+
+  expect(await app.secrets.getSecret('password', host.id)).toBe(
+    server.password,
+  );
+});
+
+test('a saved password that cannot be decrypted is asked for', async () => {
+  const app = await launchApp();
+  const host = await app.addHost(await startServer());
+  jest
+    .spyOn(app.secrets, 'getSecret')
+    .mockRejectedValue(new AppError('secretUnreadable', 'Cannot decrypt'));
+
+  await app.startLogin(host);
+
+  expect((await app.waitForPrompt('password')).wasRejected).toBe(false);
 });
 
 describe('a typed password that is not to be saved', () => {

@@ -59,7 +59,7 @@ export const connections = {
 
 export const connectionsErrors = {
   unknownHostname:
-    'No server was found with the name in {{address}}. Check the spelling, or your VPN if it is a private name.',
+    'Could not find {{address}}. Check the spelling of the name, or your VPN if the name is private.',
   connectionRefused:
     '{{address}} refused the connection. Check the port and that the service is running.',
   connectionTimedOut:

@@ -63,7 +63,7 @@ export const connections: typeof en.connections = {
 
 export const connectionsErrors: typeof en.connectionsErrors = {
   unknownHostname:
-    'No se encontró ningún servidor con el nombre de {{address}}. Revisa cómo está escrito, o tu VPN si es un nombre privado.',
+    'No se encontró {{address}}. Revisa cómo está escrito el nombre, o tu VPN si es un nombre privado.',
   connectionRefused:
     '{{address}} rechazó la conexión. Revisa el puerto y que el servicio esté en marcha.',
   connectionTimedOut:

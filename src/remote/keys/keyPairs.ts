@@ -18,6 +18,12 @@ const UNREADABLE_TEXT_PATTERNS: [ErrorCode, RegExp][] = [
   ['keyIsPublic', /PUBLIC KEY|(ssh|ecdsa)-\S{1,40}\s+AAAA/],
 ];
 
+/** For keys copied from JSON or an environment file. A single match is a comment such as `CORP\nina`. */
+function unescapeLineBreaks(text: string): string {
+  const lines = text.split(/(?:\\r)?\\n/);
+  return lines.length > 2 ? lines.join('\n') : text;
+}
+
 function describeKeyPair(privateKey: string): KeyPair {
   const key = utils.parseKey(privateKey);
   if (key instanceof Error) {
@@ -66,8 +72,7 @@ export async function importKeyPair(
       `keyText exceeds ${MAX_KEY_TEXT_BYTES} characters`,
     );
   }
-  // Keys copied from JSON or an environment file have escaped line breaks.
-  const text = stripInvisibleCharacters(keyText).replace(/(\\r)?\\n/g, '\n');
+  const text = unescapeLineBreaks(stripInvisibleCharacters(keyText));
   try {
     const key = readPemKey(text, passphrase) ?? readPuttyKey(text, passphrase);
     if (key) {

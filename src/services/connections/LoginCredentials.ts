@@ -4,6 +4,7 @@ import { isSameEndpoint } from '../hosts/createPasswordStore';
 import type { Host } from '../hosts/hostSchema';
 import type { KeyService } from '../keys/createKeyService';
 import type { SecretService } from '../secrets/createSecretService';
+import { ignoreUnreadableSecret } from '../secrets/ignoreUnreadableSecret';
 import type { LoginMemory } from './createLoginMemory';
 import type { PromptAnswer } from './createPromptQueue';
 import type { LoginPrompter } from './LoginPrompter';
@@ -97,10 +98,9 @@ export class LoginCredentials {
       ? [this.keyAnswer.keyId]
       : listLoginKeyIds(this.sources, this.host);
     for (const keyId of keyIds) {
-      const privateKey = await this.sources.secrets.getSecret(
-        'privateKey',
-        keyId,
-      );
+      const privateKey = await this.sources.secrets
+        .getSecret('privateKey', keyId)
+        .catch(ignoreUnreadableSecret);
       if (privateKey) {
         return privateKey;
       }
@@ -154,7 +154,9 @@ export class LoginCredentials {
   private async loadSavedPassword(): Promise<
     PromptAnswer<'password'> | null | undefined
   > {
-    const saved = await this.sources.hosts.passwords.getPassword(this.host.id);
+    const saved = await this.sources.hosts.passwords
+      .getPassword(this.host.id)
+      .catch(ignoreUnreadableSecret);
     if (!saved) {
       return undefined;
     }

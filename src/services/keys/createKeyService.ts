@@ -5,6 +5,7 @@ import { createId } from '../../utils/createId';
 import { AppError } from '../../utils/errors';
 import { decodeUtf8 } from '../../utils/utf8';
 import type { SecretService } from '../secrets/createSecretService';
+import { ignoreUnreadableSecret } from '../secrets/ignoreUnreadableSecret';
 import type { StorageService } from '../storage/createStorageService';
 
 const sshKeySchema = z.object({
@@ -80,7 +81,10 @@ export async function createKeyService({
     if (!existingKey) {
       return saveKeyPair(label, keyPair);
     }
-    if (await secrets.getSecret('privateKey', existingKey.id)) {
+    const savedSecret = await secrets
+      .getSecret('privateKey', existingKey.id)
+      .catch(ignoreUnreadableSecret);
+    if (savedSecret) {
       throw new AppError(
         'keyAlreadyImported',
         `keyId "${existingKey.id}" has the same fingerprint`,
