@@ -77,6 +77,16 @@ test('every byte value crosses unchanged', async ({ driver }) => {
   expect(echoed).toEqual(bytes);
 });
 
+test('an empty byte array crosses', async ({ driver }) => {
+  const byteCount = await driver.evaluate(async ssh => {
+    const cat = await ssh.startCommand(await ssh.connectClient(), 'cat');
+    await cat.channel.write(new Uint8Array());
+    await cat.channel.closeStdin();
+    return (await cat.output).size;
+  });
+  expect(byteCount).toBe(0);
+});
+
 test('a thrown AppError keeps its class, code and params', async ({
   driver,
   sshServer,

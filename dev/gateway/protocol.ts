@@ -49,7 +49,7 @@ function decodeFrame(frame: ArrayBuffer): unknown {
     return part;
   }
   const json = decoder.decode(readPart(new DataView(frame).getUint32(0)));
-  if (offset === frame.byteLength) {
+  if (!json.includes('$byteLength')) {
     // A reviver would slow down large listings, which hold no bytes.
     return JSON.parse(json);
   }
