@@ -2,7 +2,6 @@ import type { OpenSession, SessionSource } from '../services/sessions/types';
 import type { Unsubscribe } from '../utils/emitter';
 import { hasErrorCode } from '../utils/errors';
 import { expandUserPath } from '../utils/remotePath';
-import { AGENT_IDS } from './agentIds';
 import { moveDraft } from './chat/chatActions';
 import type { ChatContext } from './chat/ChatContext';
 import { createChatRegistry } from './chat/createChatRegistry';
@@ -187,9 +186,6 @@ export async function createAgentService(dependencies: Dependencies) {
     async deleteHostData(hostId: string): Promise<void> {
       await memory.memories.deleteRecord(hostId);
       await registry.deleteHostChats(hostId);
-      await Promise.all(
-        AGENT_IDS.map(agent => setup.setUsesApiKey(hostId, agent, false)),
-      );
     },
   };
 }

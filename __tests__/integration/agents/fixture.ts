@@ -6,6 +6,7 @@ import {
 import {
   startScriptedModel,
   type ScriptedModel,
+  type ScriptedModelOptions,
 } from '../../../dev/agents/startScriptedModel';
 import { startDelayProxy } from '../../../dev/servers/delayProxy';
 import { SYSTEM_PATH } from '../../../dev/servers/support/unprivileged';
@@ -26,7 +27,7 @@ export const PNG_IMAGE = {
 };
 
 /** Gives a test file the scripted model and a shared server. What a test starts is stopped after it. */
-export function setUpAgentFixture() {
+export function setUpAgentFixture(modelOptions?: ScriptedModelOptions) {
   const cleanups: (() => unknown)[] = [];
 
   const fixture = {
@@ -79,7 +80,7 @@ export function setUpAgentFixture() {
     },
 
     /** Another device, given the records that sync would bring it. */
-    async openSecondDevice(
+    async installSyncedApp(
       first: TestDevice,
       server = fixture.server,
     ): Promise<TestDevice> {
@@ -92,6 +93,11 @@ export function setUpAgentFixture() {
         ...first.agents.memories.getRecord(first.hostId)!,
         id: hostId,
       });
+      return second;
+    },
+
+    async openSecondDevice(first: TestDevice): Promise<TestDevice> {
+      const second = await fixture.installSyncedApp(first);
       await second.openChat();
       return second;
     },
@@ -131,7 +137,7 @@ export function setUpAgentFixture() {
   };
 
   beforeAll(async () => {
-    fixture.model = await startScriptedModel();
+    fixture.model = await startScriptedModel(modelOptions);
     fixture.server = await startAgentServer(fixture.model);
   });
   afterEach(async () => {

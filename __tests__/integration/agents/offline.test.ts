@@ -133,6 +133,21 @@ test('a chat deleted by sync is removed from the device', async () => {
   expect(device.services.sessions.store.getState().sessions).toEqual([]);
 });
 
+test("a change of the host's address withdraws the choice of API key", async () => {
+  const { setup } = device.agents;
+  await setup.saveApiKey('agentA', 'sk-practice-key');
+  await setup.setUsesApiKey(device.hostId, 'agentA', true);
+  const readRecord = async () =>
+    (await device.platform.controls.dumpStorage()).storage[
+      'paguro/agentApiKeys/agentA'
+    ];
+  expect(await readRecord()).toContain(device.hostId);
+
+  await device.services.hosts.updateHost(device.hostId, { username: 'other' });
+
+  await waitUntil(async () => !(await readRecord()).includes(device.hostId));
+});
+
 test('a double tap on Send queues one instruction', async () => {
   device.chat.setDraftText('Hello');
 

@@ -1,7 +1,22 @@
 import { waitUntil } from '../../support/waitUntil';
 import { AGENT_CASES, setUpAgentFixture } from './fixture';
 
-const fixture = setUpAgentFixture();
+const DELEGATE_INSTRUCTION = 'Delegate in the background';
+
+const fixture = setUpAgentFixture({
+  overrideReply({ instructions, toolResults }) {
+    const input = {
+      description: 'Check Node',
+      prompt: 'Run `sleep 1` and `node -e 0`',
+      subagent_type: 'general-purpose',
+      run_in_background: true,
+    };
+    return instructions.at(-1) === DELEGATE_INSTRUCTION &&
+      toolResults.length === 0
+      ? { toolCall: { type: 'native', name: 'Agent', input } }
+      : undefined;
+  },
+});
 
 /** Needs approval, and adds a line to `fileName` each time that it runs. */
 const buildInstruction = (fileName: string) =>
@@ -60,6 +75,22 @@ test('a denied command does not run', async () => {
 
   expect(device.listItems('request')[0].status).toBe('denied');
   expect(fixture.hasFile('project/denied.txt')).toBe(false);
+});
+
+test("a subagent's command can be approved", async () => {
+  const device = await fixture.openChat('agentA');
+  await device.sendText(DELEGATE_INSTRUCTION);
+
+  await device.chat.answerRequest((await device.waitForRequest()).id, {
+    isAllowed: true,
+  });
+  await device.waitForRunEnd();
+
+  expect(device.listItems('step')).toMatchObject([
+    { action: { kind: 'subagent', title: 'Check Node' }, status: 'completed' },
+    { action: { title: 'sleep 1' }, status: 'completed' },
+    { action: { title: 'node -e 0' }, status: 'completed' },
+  ]);
 });
 
 test('answers to questions reach the model', async () => {

@@ -48,32 +48,69 @@ test('a background job started by an rc file does not hold up the check', async 
   expect((await waitUntil(() => device.setup.clis)).agentA.isReady).toBe(true);
 });
 
-test("a run can be approved, caught up with and stopped with BusyBox's sh and tools", async () => {
-  const server = await fixture.startServer({
-    installed: ['agentA'],
-    pathDirectories: ['busybox'],
+/** Runs the app's scripts in the `sh` on PATH instead of /bin/sh, after `editScript`. */
+function replaceShell(device, editScript: (script: string) => string): void {
+  const { connections } = device.services;
+  const { acquireLease } = connections;
+  const wrapCommand = ({ script, args = [] }) => ({
+    script: 'exec sh -c "$@"',
+    args: [script, 'sh', ...args].map(editScript),
   });
-  await server.runCommand('mkdir busybox && "$1" --install -s busybox', [
-    findSystemProgram('busybox'),
-  ]);
-  const device = await fixture.openChat('agentA', server);
-  const isCommandRunning = async () =>
-    (await fixture.listCommandLines(server)).some(line =>
-      line.startsWith('node -e'),
-    );
-  await device.runTurn('Hello');
-  await device.startCommand("node -e 'setTimeout(() => {}, 600e3)'");
-  await waitUntil(isCommandRunning);
+  connections.acquireLease = (...leaseArgs) => {
+    const lease = acquireLease(...leaseArgs);
+    return {
+      ...lease,
+      runCommand: (command, options) =>
+        lease.runCommand(wrapCommand(command), options),
+      startCommand: (command, listener) =>
+        lease.startCommand(wrapCommand(command), listener),
+    };
+  };
+}
 
-  const second = await fixture.openSecondDevice(device, server);
-  await waitUntil(() => second.listItems('request').length);
-  await second.chat.stopRun();
+test.each([
+  {
+    name: "BusyBox's sh and tools",
+    installScript: () => `${findSystemProgram('busybox')} --install -s tools`,
+    editScript: (script: string) => script,
+  },
+  {
+    name: 'bash as sh, and neither /proc nor setsid, as on macOS',
+    installScript: () => `ln -s ${findSystemProgram('bash')} tools/sh`,
+    editScript: (script: string) =>
+      script.replace(/\/proc|setsid/g, '/missing'),
+  },
+])(
+  'a run can be approved, caught up with and stopped with $name',
+  async ({ installScript, editScript }) => {
+    const server = await fixture.startServer({
+      installed: ['agentA'],
+      pathDirectories: ['tools'],
+    });
+    await server.runCommand(`mkdir tools && ${installScript()}`);
+    const device = await fixture.installApp(server);
+    const isCommandRunning = async () =>
+      (await fixture.listCommandLines(server)).some(line =>
+        line.startsWith('node -e'),
+      );
+    replaceShell(device, editScript);
+    await device.openChat('agentA');
+    await device.runTurn('Hello');
+    await device.startCommand("node -e 'setTimeout(() => {}, 600e3)'");
+    await waitUntil(isCommandRunning);
 
-  expect((await second.waitForRunEnd()).outcome).toBe('stopped');
-  await device.waitForRunEnd();
-  expect(second.state.items).toEqual(device.state.items);
-  await waitUntil(async () => !(await isCommandRunning()));
-});
+    const second = await fixture.installSyncedApp(device, server);
+    replaceShell(second, editScript);
+    await second.openChat();
+    await waitUntil(() => second.listItems('request').length);
+    await second.chat.stopRun();
+
+    expect((await second.waitForRunEnd()).outcome).toBe('stopped');
+    await device.waitForRunEnd();
+    expect(second.state.items).toEqual(device.state.items);
+    await waitUntil(async () => !(await isCommandRunning()));
+  },
+);
 
 test("both agents run within Dropbear's limit on command length, with a PATH of 1,500 characters", async () => {
   const longPath = Array.from({ length: 50 }, (_, index) =>

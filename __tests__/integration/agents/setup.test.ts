@@ -135,6 +135,36 @@ describe('in the terminal', () => {
     expect(device.setup.clis.agentA.isReady).toBe(true);
   });
 
+  test.each([
+    ['agentA', 'claude', /^--resume (\S+)$/],
+    ['agentB', 'codex', /^resume --sandbox workspace-write .* (\S+)$/],
+  ])(
+    'a chat of %s continues in its directory with its session',
+    async (agent, program, argsPattern) => {
+      const server = await fixture.startServer({ installed: [agent] });
+      const device = await fixture.openChat(agent, server);
+      await device.runTurn('Hello');
+      await server.uninstallAgent(agent);
+      server.writeFile(
+        `.local/bin/${program}`,
+        '#!/bin/sh\npwd; echo "$@"',
+        0o755,
+      );
+
+      const terminal = await startInTerminal(
+        device,
+        device.agents.buildResumeCommand(device.chatId),
+      );
+      await waitUntil(() => terminal.exit);
+
+      const [directory, args] = terminal.output.split('\r\n');
+      expect(directory).toBe(server.projectDirectory);
+      expect(argsPattern.exec(args)[1]).toBe(
+        device.host.currentChat.remoteSessionId,
+      );
+    },
+  );
+
   test("Codex's sign-in gives a URL and a code", async () => {
     const device = await fixture.openChat(
       'agentB',

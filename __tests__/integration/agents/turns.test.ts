@@ -204,6 +204,7 @@ test('an instruction for a missing directory waits, and runs once it exists', as
     code: 'agentProjectMissing',
     params: { path: fixture.server.resolvePath('later') },
   });
+  expect(device.host.mostUrgentChat.activity).toBe('needsInput');
   await fixture.server.runCommand('mkdir later');
   device.chat.retry();
 

@@ -17,7 +17,7 @@ const STREAMING_SAVE_INTERVAL_MS = 1_000;
 
 /** A chat whose files have been read. Publishes and stores each change, and drives its `ServerLink`. */
 export class LoadedChat {
-  private readonly link: ServerLink;
+  readonly link: ServerLink;
   private isVisible = false;
   private isClosed = false;
   private saveError: AppError | null = null;
@@ -98,14 +98,15 @@ export class LoadedChat {
       this.storeBatch();
     }
     const record = context.getRecord();
-    const activity = computeActivity(context);
+    const activity = computeActivity(context, link.error !== null);
     const needsServer =
-      activity === 'working' ||
-      activity === 'needsInput' ||
-      (this.isVisible && record.lastInstructionAt !== null);
+      activity === 'working' || activity === 'needsInput' || this.isVisible;
     const chatState = {
       ...computeChatState(store.getState(), context),
-      isCatchingUp: needsServer && link.logStatus === null,
+      isCatchingUp:
+        needsServer &&
+        record.lastInstructionAt !== null &&
+        link.logStatus === null,
       error: link.error ?? this.saveError,
     };
     if (!shallow(chatState, store.getState())) {
@@ -119,7 +120,7 @@ export class LoadedChat {
 
   private storeBatch(): void {
     const { transcript, memory, setup, getRecord } = this.context;
-    const { items, logId, sessionId } = transcript.state;
+    const { items, sessionId } = transcript.state;
     const { id, hostId } = getRecord();
     const lastItem = items[items.length - 1];
     const isStreaming = lastItem?.type === 'reply' && lastItem.isStreaming;
@@ -129,7 +130,7 @@ export class LoadedChat {
     ) {
       this.saveTranscript();
     }
-    if (logId !== null && this.link.logStatus !== null) {
+    if (this.link.logStatus === 'idle' || this.link.logStatus === 'running') {
       this.reportSaveError(memory.setRemoteSessionId(id, sessionId));
     }
     const hasRunFailed =

@@ -67,6 +67,14 @@ export class ServerLink {
     this.listener.onStatusChange();
   }
 
+  /** Call when another device may have created the log. */
+  findMissingLog(): void {
+    if (this.logStatus === 'missing') {
+      this.detach();
+      this.listener.onStatusChange();
+    }
+  }
+
   /** Resolves once no command is in flight. */
   async close(): Promise<void> {
     this.setActive(false);
@@ -128,6 +136,9 @@ export class ServerLink {
         },
         onCaughtUp: status => {
           this.logStatus = status;
+          if (status === 'missing') {
+            state.sessionId = getRecord().remoteSessionId;
+          }
           if (status !== 'running') {
             this.interruptLostRuns(startedIds);
           }
@@ -230,6 +241,7 @@ export class ServerLink {
     } else {
       this.scheduleRetry();
     }
+    // The log may be newer than the command that looks for it.
     if (this.logStatus === 'missing' || this.logStatus === null) {
       this.detach();
     }

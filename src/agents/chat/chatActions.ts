@@ -33,13 +33,14 @@ export async function removeImage(
 }
 
 async function enqueueInstruction(
-  { outbox, memory, getRecord }: LoadedChatContext,
+  context: LoadedChatContext,
   { text, imageNames }: Draft,
   {
     startsNewSession,
     nextDraft,
   }: { startsNewSession: boolean; nextDraft: Draft },
 ): Promise<void> {
+  const { outbox, memory, getRecord } = context;
   const chat = getRecord();
   const instruction = {
     id: createId(),
@@ -62,7 +63,7 @@ async function enqueueInstruction(
       }),
     ]);
   } catch (error) {
-    await Promise.allSettled([outbox.returnToDraft(instruction.id)]);
+    await Promise.allSettled([cancelInstruction(context, instruction.id)]);
     throw error;
   }
 }

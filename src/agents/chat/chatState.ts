@@ -61,7 +61,11 @@ export function computeChatState(
   };
 }
 
-export function computeActivity({ transcript, outbox }: Sources): ChatActivity {
+/** `isBlocked` means that an error keeps the chat from going on. */
+export function computeActivity(
+  { transcript, outbox }: Sources,
+  isBlocked: boolean,
+): ChatActivity {
   const { run, isUnread } = transcript.state;
   const { queue, answers, stoppingRunIds } = outbox.omitConfirmed(
     transcript.state,
@@ -74,7 +78,7 @@ export function computeActivity({ transcript, outbox }: Sources): ChatActivity {
     return 'needsInput';
   }
   if (run || queue.length > 0) {
-    return 'working';
+    return isBlocked ? 'needsInput' : 'working';
   }
   return isUnread ? 'unread' : 'idle';
 }

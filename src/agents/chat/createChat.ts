@@ -82,7 +82,8 @@ export function createChat(context: ChatContext) {
       await transcript.loadEarlierItems();
       loadedChat?.publishState();
     }),
-    setDraftText,
+    // A failure to load or to save is in the store.
+    setDraftText: text => Promise.allSettled([setDraftText(text)]),
     attachImages: bindAction(attachImages),
     removeImage: bindAction(removeImage),
     readImageUri: bindAction(({ images }, imageName: string) =>
@@ -108,6 +109,7 @@ export function createChat(context: ChatContext) {
     chat,
     getRecord: context.getRecord,
     getLoadedContext: bindAction(async loadedContext => loadedContext),
+    findMissingLog: () => loadedChat?.link.findMissingLog(),
     /** The next opening then draws only the latest items. */
     unloadEarlierItems(): void {
       if (viewers.size === 0) {

@@ -129,14 +129,18 @@ export async function createChatRegistry(
     await deletions.deleteRecords(hostDeletions.map(({ id }) => id));
   }
 
-  // A chat deleted by sync has no deletion record: the device that deleted it cleans up the server.
   memory.chats.subscribeToChanges(changes => {
-    const syncedDeletions = changes.filter(
-      ({ id, current }) => !current && !deletions.getRecord(id),
-    );
-    void Promise.allSettled(
-      syncedDeletions.map(({ id }) => removeFromDevice(id)),
-    );
+    for (const { id, previous, current } of changes) {
+      if (!current && !deletions.getRecord(id)) {
+        // Deleted by sync. The device that deleted it cleans up the server.
+        void Promise.allSettled([removeFromDevice(id)]);
+      } else if (
+        current?.remoteSessionId &&
+        current.remoteSessionId !== previous?.remoteSessionId
+      ) {
+        handles.get(id)?.findMissingLog();
+      }
+    }
   });
   connections.store.subscribe(({ statuses }, previous) => {
     for (const deletion of deletions.listRecords()) {

@@ -25,6 +25,10 @@ export async function deliverInstruction(
 ): Promise<'started' | 'busy' | 'cancelled'> {
   const chat = getRecord();
   const adapter = AGENTS[chat.agent];
+  if (chat.lastInstructionAt === null) {
+    // The app was killed between the two writes of Send.
+    await memory.recordInstruction(chat, instruction.text);
+  }
   const { homeDirectory, searchPath, apiKey } = await setup.prepareRun(
     chat.hostId,
     chat.agent,
@@ -43,10 +47,9 @@ export async function deliverInstruction(
   if (!outbox.findEntry(instruction.id) || !memory.findChat(chat.id)) {
     return 'cancelled';
   }
-  const { logId, sessionId: loggedSessionId } = transcript.state;
-  const knownSessionId =
-    logId === null ? chat.remoteSessionId : loggedSessionId;
-  const sessionId = instruction.startsNewSession ? null : knownSessionId;
+  const sessionId = instruction.startsNewSession
+    ? null
+    : transcript.state.sessionId;
   const result = await startRun(lease, {
     ...target,
     instruction,

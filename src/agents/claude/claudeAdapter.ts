@@ -3,10 +3,11 @@ import { listQuestions } from './claudeTools';
 import { parseClaudeEvents } from './parseClaudeEvents';
 
 /**
- * By default, a refusal is retried for three minutes. Each tool command starts by reading
- * CLAUDE_ENV_FILE, which keeps the key out of its environment and so out of the transcript.
+ * By default, a refusal is retried for three minutes. Background tasks outlive the turn's result:
+ * they would hold the run open, and could no longer ask for approval. Each tool command starts by
+ * reading CLAUDE_ENV_FILE, which keeps the key out of its environment and so out of the transcript.
  */
-const LAUNCH_SCRIPT = `export CLAUDE_CODE_MAX_RETRIES=0
+const LAUNCH_SCRIPT = `export CLAUDE_CODE_MAX_RETRIES=0 CLAUDE_CODE_DISABLE_BACKGROUND_TASKS=1 CLAUDE_CODE_DISABLE_CRON=1
 if [ -n "$api_key" ]; then
   export ANTHROPIC_API_KEY="$api_key" CLAUDE_ENV_FILE="$run/env"
   echo unset ANTHROPIC_API_KEY >"$run/env"
@@ -24,6 +25,8 @@ const TURN_ARGS = [
   ...['--permission-mode', 'acceptEdits'],
   ...['--permission-prompt-tool', 'stdio'],
   ...['--allowedTools', 'TaskCreate,TaskUpdate'],
+  // These work in the background even when background tasks are disabled.
+  ...['--disallowedTools', 'Monitor,ScheduleWakeup,Workflow'],
 ];
 
 /** Other events have `type` first and can nest `"type":"result"`. A result has it anywhere. */

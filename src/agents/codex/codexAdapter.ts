@@ -24,6 +24,8 @@ const SANDBOX_SETTINGS = [
   'sandbox_workspace_write.exclude_slash_tmp=true',
   'sandbox_workspace_write.exclude_tmpdir_env_var=true',
   'sandbox_workspace_write.writable_roots=[]',
+  // With the network, a command could write anywhere through Docker or SSH to localhost.
+  'sandbox_workspace_write.network_access=false',
 ];
 
 const TURN_SETTINGS = [

@@ -180,6 +180,8 @@ export async function createAgentSetup({
         (previous && formatHostAddress(previous) !== formatHostAddress(current))
       ) {
         checks.delete(id);
+        // The user chose to send the key to the old address, not to the new one.
+        void Promise.allSettled([apiKeys.revokeHost(id)]);
       }
     }
     refreshStore();

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { SecretService } from '../../services/secrets/createSecretService';
 import type { StorageService } from '../../services/storage/createStorageService';
 import { AppError } from '../../utils/errors';
-import { agentIdSchema, type AgentId } from '../agentIds';
+import { AGENT_IDS, agentIdSchema, type AgentId } from '../agentIds';
 
 /** Says that a key is saved, without a read of secure storage. Never synced. */
 const apiKeyRecordSchema = z.object({
@@ -42,6 +42,22 @@ export async function createApiKeyStore(
   const usesApiKey = (hostId: string, agent: AgentId) =>
     collection.getRecord(agent)?.hostIds.includes(hostId) ?? false;
 
+  /** Does nothing unless a key is saved for `agent`. */
+  async function setUsesApiKey(
+    hostId: string,
+    agent: AgentId,
+    isUsed: boolean,
+  ): Promise<void> {
+    const record = collection.getRecord(agent);
+    if (record && isUsed !== usesApiKey(hostId, agent)) {
+      const otherIds = record.hostIds.filter(id => id !== hostId);
+      await collection.saveRecord({
+        id: agent,
+        hostIds: isUsed ? [...otherIds, hostId] : otherIds,
+      });
+    }
+  }
+
   return {
     collection,
     usesApiKey,
@@ -56,21 +72,9 @@ export async function createApiKeyStore(
       await secrets.deleteSecret('apiKey', agent);
       await collection.deleteRecord(agent);
     },
-    /** Does nothing unless a key is saved for `agent`. */
-    async setUsesApiKey(
-      hostId: string,
-      agent: AgentId,
-      isUsed: boolean,
-    ): Promise<void> {
-      const record = collection.getRecord(agent);
-      if (record && isUsed !== usesApiKey(hostId, agent)) {
-        const otherIds = record.hostIds.filter(id => id !== hostId);
-        await collection.saveRecord({
-          id: agent,
-          hostIds: isUsed ? [...otherIds, hostId] : otherIds,
-        });
-      }
-    },
+    setUsesApiKey,
+    revokeHost: (hostId: string) =>
+      Promise.all(AGENT_IDS.map(agent => setUsesApiKey(hostId, agent, false))),
     /** `null` if the host uses its own sign-in. */
     async readApiKey(hostId: string, agent: AgentId): Promise<string | null> {
       if (!usesApiKey(hostId, agent)) {
