@@ -1,0 +1,209 @@
+import fc from 'fast-check';
+import { generateEmail } from '../../support/syncAccount';
+import { setUpSyncSuite } from '../../support/syncSuite';
+import { waitUntil } from '../../support/waitUntil';
+
+const HOUR_MS = 60 * 60 * 1000;
+const { launchDevice, getAdmin } = setUpSyncSuite();
+
+let email;
+let phone;
+let tablet;
+let hostId;
+
+const getHostPath = id =>
+  `users/${phone.getState().account.accountId}/hosts/${id}`;
+
+beforeEach(async () => {
+  email = generateEmail();
+  phone = await launchDevice();
+  tablet = await launchDevice();
+  hostId = await phone.addHost('web');
+  await phone.createAccount(email);
+  await tablet.joinAccount(email);
+});
+
+test('a host from before sign-in reaches the second device', () => {
+  expect(tablet.services.hosts.getHost(hostId)).toEqual(
+    phone.services.hosts.getHost(hostId),
+  );
+});
+
+test('a group is synced', async () => {
+  const group = await phone.services.groups.createGroup('prod');
+  expect(
+    await waitUntil(() =>
+      tablet.services.groups.collection.getRecord(group.id),
+    ),
+  ).toEqual(group);
+});
+
+test('a snippet is synced', async () => {
+  const snippet = {
+    id: 'a',
+    name: 'Log',
+    body: 'console.log()',
+    language: null,
+    updatedAt: Date.now(),
+  };
+  await phone.services.snippets.collection.saveRecord(snippet);
+  expect(
+    await waitUntil(() => tablet.services.snippets.collection.getRecord('a')),
+  ).toEqual(snippet);
+});
+
+test('settings are synced, except the local ones', async () => {
+  await phone.services.settings.updateLocalSettings({ terminalFontSize: 20 });
+  await phone.services.settings.updateSyncedSettings({ theme: 'dark' });
+  await waitUntil(
+    () => tablet.services.settings.store.getState().theme === 'dark',
+  );
+  expect(tablet.services.settings.store.getState().terminalFontSize).toBe(13);
+});
+
+test('a deleted host becomes a tombstone', async () => {
+  await phone.services.hosts.deleteHost(hostId);
+  await tablet.waitForHostNames([]);
+  expect((await getAdmin().readFields(getHostPath(hostId))).deleted).toEqual({
+    booleanValue: true,
+  });
+});
+
+test('an old offline edit does not overwrite a newer one', async () => {
+  phone.setOnline(false);
+  await phone.renameHost(hostId, 'older');
+  await tablet.renameHost(hostId, 'newer', 1000);
+  await tablet.waitUntilSynced();
+  phone.setOnline(true);
+  await phone.waitUntilSynced();
+  expect([phone.listHostNames(), tablet.listHostNames()]).toEqual([
+    ['newer'],
+    ['newer'],
+  ]);
+});
+
+test('sync continues after simultaneous writes, one of which is stale', async () => {
+  await Promise.all([
+    tablet.renameHost(hostId, 'newer', 1000),
+    phone.renameHost(hostId, 'older'),
+  ]);
+  await phone.waitUntilSynced();
+  await phone.addHost('other');
+  await tablet.waitForHostNames(['newer', 'other']);
+  expect(phone.listHostNames()).toEqual(['newer', 'other']);
+});
+
+test('an edit on a slow clock replaces the revision that it was made from', async () => {
+  await phone.renameHost(hostId, 'first', HOUR_MS);
+  await tablet.waitForHostNames(['first']);
+  await tablet.renameHost(hostId, 'second', -HOUR_MS);
+  await phone.waitForHostNames(['second']);
+  expect(tablet.listHostNames()).toEqual(['second']);
+});
+
+test('switching agent does not undo a host edit on another device', async () => {
+  phone.setOnline(false);
+  await tablet.renameHost(hostId, 'renamed');
+  await phone.services.agents.selectAgent(hostId, 'agentB');
+  phone.setOnline(true);
+  await waitUntil(
+    () =>
+      tablet.services.agents.store.getState().hosts.get(hostId)
+        .rememberedAgent === 'agentB',
+  );
+  expect([phone.listHostNames(), tablet.listHostNames()]).toEqual([
+    ['renamed'],
+    ['renamed'],
+  ]);
+});
+
+test('a blob copied from another document is ignored and repaired', async () => {
+  const otherId = await phone.addHost('other');
+  await tablet.waitForHostNames(['other', 'web']);
+  const otherFields = await getAdmin().readFields(getHostPath(otherId));
+  await getAdmin().writeFields(getHostPath(hostId), {
+    ...otherFields,
+    id: { stringValue: hostId },
+  });
+  await waitUntil(
+    async () =>
+      (await getAdmin().readFields(getHostPath(hostId))).blob.stringValue !==
+      otherFields.blob.stringValue,
+  );
+  expect(tablet.listHostNames()).toEqual(['other', 'web']);
+});
+
+test('a document in a newer format is not overwritten', async () => {
+  const blob = { stringValue: '{"version":2,"data":""}' };
+  await getAdmin().writeFields(getHostPath(hostId), {
+    ...(await getAdmin().readFields(getHostPath(hostId))),
+    blob,
+  });
+  await waitUntil(() => phone.getState().skippedCounts?.newerVersion === 1);
+  await phone.renameHost(hostId, 'renamed');
+  await phone.addHost('other');
+  await tablet.waitForHostNames(['other', 'web']);
+  expect((await getAdmin().readFields(getHostPath(hostId))).blob).toEqual(blob);
+});
+
+test('three devices converge through offline edits and skewed clocks', async () => {
+  const devices = [phone, tablet, await launchDevice()];
+  await devices[2].joinAccount(email);
+  const serializeHosts = device =>
+    JSON.stringify(
+      device.services.hosts.collection
+        .listRecords()
+        .sort((a, b) => a.id.localeCompare(b.id)),
+    );
+  const stepArbitrary = fc.record({
+    deviceIndex: fc.nat(2),
+    action: fc.constantFrom(
+      'add',
+      'rename',
+      'rename',
+      'rename',
+      'delete',
+      'disconnect',
+      'connect',
+    ),
+    hostIndex: fc.nat(1),
+    clockSkewMs: fc.constantFrom(-HOUR_MS, 0, HOUR_MS),
+  });
+  let editCount = 0;
+
+  async function runStep({ deviceIndex, action, hostIndex, clockSkewMs }) {
+    const device = devices[deviceIndex];
+    const id = [
+      ...device.services.hosts.collection.store.getState().records.keys(),
+    ].sort()[hostIndex];
+    if (action === 'disconnect') {
+      device.setOnline(false);
+    } else if (action === 'connect') {
+      device.setOnline(true);
+      await device.waitUntilSynced();
+    } else if (action === 'add' || !id) {
+      await device.addHost(`host-${editCount++}`);
+    } else if (action === 'rename') {
+      await device.renameHost(id, `host-${editCount++}`, clockSkewMs);
+    } else {
+      await device.services.hosts.deleteHost(id);
+    }
+  }
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(stepArbitrary, { minLength: 15, maxLength: 30 }),
+      async steps => {
+        for (const step of steps) {
+          await runStep(step);
+        }
+        devices.forEach(device => device.setOnline(true));
+        await Promise.all(devices.map(device => device.waitUntilSynced()));
+        await waitUntil(() => new Set(devices.map(serializeHosts)).size === 1, {
+          description: 'identical hosts on all devices',
+        });
+      },
+    ),
+    { seed: 7, numRuns: 15, endOnFailure: true },
+  );
+}, 180_000);
