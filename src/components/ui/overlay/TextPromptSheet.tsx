@@ -15,6 +15,7 @@ export interface TextPromptRequest<Result> {
   placeholder?: string;
   monospace?: boolean;
   secureTextEntry?: boolean;
+  inputMode?: 'numeric';
   /** A rejection is shown below the field, and the sheet stays open with the text. */
   onSubmit(text: string): Promise<Result>;
 }
