@@ -37,6 +37,16 @@ test('a keepalive reply that queues behind a slow transfer raises no alarm', () 
   expect(onTimeout).not.toHaveBeenCalled();
 });
 
+test('a probe that queues behind a slow upload raises no alarm once data has arrived', () => {
+  const { link, socket, onTimeout } = startMonitor();
+  link.ping(4_000);
+  socket.emit('data', Buffer.alloc(36));
+
+  jest.advanceTimersByTime(10_000);
+
+  expect(onTimeout).not.toHaveBeenCalled();
+});
+
 test('an hour of suspension does not count as silence', () => {
   const { onTimeout } = startMonitor();
   jest.advanceTimersByTime(5_000);

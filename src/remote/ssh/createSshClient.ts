@@ -11,12 +11,13 @@ import { openForward } from '../forward/openForward';
 import { openSftp } from '../sftp/openSftp';
 import { connectDatabase } from '../sql/connectDatabase';
 import type { OpenStream } from '../tcp';
+import { createChannelWriter } from './createChannelWriter';
 import {
   establishConnection,
   type ConnectionConfig,
 } from './establishConnection';
 import { Lifetime } from './Lifetime';
-import { monitorLink, type Link } from './monitorLink';
+import { monitorLink, sendKeepalive, type Link } from './monitorLink';
 import { openTunnelStream } from './openTunnelStream';
 import { createSessionChannel } from './sessionChannel';
 
@@ -42,6 +43,10 @@ function classifySessionError(error: unknown): AppError {
 export function createSshClient(config: ConnectionConfig): SshClient {
   const client = new Client();
   const lifetime = new Lifetime();
+  const writeData = createChannelWriter(() => {
+    // It rejects only after a disconnection, which `dropConnection` reports.
+    sendKeepalive(client).catch(() => {});
+  });
   let isAuthenticated = false;
   let maxCommandBytes = MAX_COMMAND_BYTES;
   let link: Link | undefined;
@@ -84,14 +89,18 @@ export function createSshClient(config: ConnectionConfig): SshClient {
           sendRequest((error, stream) =>
             error
               ? reject(error)
-              : resolve(createSessionChannel(stream, listener, lifetime)),
+              : resolve(
+                  createSessionChannel(stream, listener, lifetime, writeData),
+                ),
           );
         }),
     );
   }
 
   const openStream: OpenStream = (hostname, port) =>
-    lifetime.runRequest(() => openTunnelStream(client, hostname, port));
+    lifetime.runRequest(() =>
+      openTunnelStream(client, writeData, hostname, port),
+    );
 
   return {
     async connect() {

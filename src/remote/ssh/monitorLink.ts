@@ -22,6 +22,11 @@ interface Dependencies {
   onTimeout(): void;
 }
 
+/** ssh2 exposes no ping. Cancelling a forward that does not exist is a global request with no effect. */
+export function sendKeepalive(client: Client): Promise<unknown> {
+  return new Promise(resolve => client.unforwardIn('localhost', 0, resolve));
+}
+
 /** Sends keepalives. Any received byte counts as a reply, because the real one may queue behind a transfer. */
 export function monitorLink({
   client,
@@ -52,11 +57,7 @@ export function monitorLink({
     }, onTimeout);
     pendingPings.add(pendingPing);
     try {
-      // ssh2 exposes no ping. Cancelling a forward that does not exist is a global request with no effect.
-      await lifetime.runRequest(
-        () =>
-          new Promise(resolve => client.unforwardIn('localhost', 0, resolve)),
-      );
+      await lifetime.runRequest(() => sendKeepalive(client));
       return Date.now() - startedAt;
     } finally {
       pendingPings.delete(pendingPing);
@@ -78,6 +79,11 @@ export function monitorLink({
   lifetime.onEnd(() => clearInterval(timer));
   socket.on('data', () => {
     silenceMs = 0;
+    // The link was alive after these were sent, so only a full period of silence counts against it.
+    for (const pendingPing of pendingPings) {
+      pendingPing.timeoutMs =
+        timeouts.keepaliveIdleMs + timeouts.keepaliveReplyMs;
+    }
   });
   return { ping };
 }

@@ -4,16 +4,19 @@ import type { Client, ClientChannel } from 'ssh2';
 import { AppError } from '../../utils/errors';
 import { formatAddress } from '../../utils/formatAddress';
 import { classifyConnectError } from '../tcp';
+import type { ChannelWriter } from './createChannelWriter';
 
 /** RFC 4254, section 5.1. */
 const SSH_OPEN_ADMINISTRATIVELY_PROHIBITED = 1;
 
 /** An ssh2 channel emits `close` only when the server confirms it, which a dead link never does. */
-function toDestroyableStream(channel: ClientChannel): Duplex {
+function toDestroyableStream(
+  channel: ClientChannel,
+  writeData: ChannelWriter,
+): Duplex {
   const stream = new Duplex({
     read: () => channel.resume(),
-    write: (chunk, _encoding, callback) =>
-      channel.write(chunk, () => callback()),
+    write: (chunk, _encoding, callback) => writeData(channel, chunk, callback),
     final(callback) {
       channel.end();
       callback();
@@ -44,6 +47,7 @@ function toDestroyableStream(channel: ClientChannel): Duplex {
 /** Opens a direct-tcpip channel from the server to `hostname` and `port`. */
 export function openTunnelStream(
   client: Client,
+  writeData: ChannelWriter,
   hostname: string,
   port: number,
 ): Promise<Duplex> {
@@ -51,7 +55,7 @@ export function openTunnelStream(
   return new Promise((resolve, reject) => {
     client.forwardOut('127.0.0.1', 0, hostname, port, (error, channel) => {
       if (!error) {
-        resolve(toDestroyableStream(channel));
+        resolve(toDestroyableStream(channel, writeData));
       } else if (
         'reason' in error &&
         error.reason === SSH_OPEN_ADMINISTRATIVELY_PROHIBITED

@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+import { Writable } from 'stream';
 import type { ClientChannel } from 'ssh2';
 import type {
   Channel,
@@ -6,6 +7,7 @@ import type {
   ChannelListener,
 } from '../../platform/remote/ssh';
 import type { Unsubscribe } from '../../utils/emitter';
+import type { ChannelWriter } from './createChannelWriter';
 import type { Lifetime } from './Lifetime';
 
 /** Adapts an ssh2 shell or exec channel. Writes to a closed channel are dropped: `onClose` reports it. */
@@ -13,8 +15,16 @@ export function createSessionChannel(
   stream: ClientChannel,
   listener: ChannelListener,
   lifetime: Lifetime,
+  writeData: ChannelWriter,
 ): Channel {
   const outputs = [stream, stream.stderr];
+  const stdin = new Writable({
+    write: (chunk, _encoding, callback) => writeData(stream, chunk, callback),
+    final(callback) {
+      stream.end();
+      callback();
+    },
+  });
   // ssh2 never completes a write that waits for window space when the channel closes.
   const pendingWrites = new Set<() => void>();
   let exit: ChannelExit | null = null;
@@ -61,18 +71,18 @@ export function createSessionChannel(
   return {
     write: data =>
       new Promise(resolve => {
-        if (isClosed || !stream.writable) {
+        if (isClosed || !stdin.writable) {
           resolve();
           return;
         }
         pendingWrites.add(resolve);
-        stream.write(Buffer.from(data), () => {
+        stdin.write(Buffer.from(data), () => {
           pendingWrites.delete(resolve);
           resolve();
         });
       }),
     async closeStdin() {
-      stream.end();
+      stdin.end();
     },
     resize: async ({ columns, rows }) => stream.setWindow(rows, columns, 0, 0),
     pause: async () => outputs.forEach(output => output.pause()),
