@@ -93,6 +93,19 @@ test('find is literal until the regex toggle is on', async ({ page }) => {
   await expect(editor.content).toHaveText('$&\\n [x]');
 });
 
+test('find scrolls to a distant match', async ({ page, sshServer }) => {
+  const filler = 'line\n'.repeat(5_000);
+  sshServer.writeFile('site/notes.txt', `${filler}needle\n${filler}`);
+  const editor = await openEditor(page, 'notes.txt');
+
+  await getButton(page, 'Find and replace').tap();
+  await getTextbox(page, 'Find').fill('needle');
+
+  await expect(editor.frame.locator('.cm-searchMatch')).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test('a tab keeps its edits and undo history while another file is opened', async ({
   page,
 }) => {

@@ -51,7 +51,8 @@ export function createSearchExtension(
   let countTimer: ReturnType<typeof setTimeout> | undefined;
   return [
     search({
-      createPanel: () => ({ dom: document.createElement('div') }),
+      // At the top, because a hidden bottom panel counts as covering the whole page when scrolling.
+      createPanel: () => ({ dom: document.createElement('div'), top: true }),
       scrollToMatch: range => EditorView.scrollIntoView(range, { y: 'center' }),
     }),
     EditorView.updateListener.of(({ view, state, transactions }) => {

@@ -3,8 +3,6 @@ import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Regex from 'lucide-react-native/icons/regex';
-import Replace from 'lucide-react-native/icons/replace';
-import ReplaceAll from 'lucide-react-native/icons/replace-all';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +14,7 @@ import type {
   SearchResult,
 } from '../../services/editor/pageProtocol';
 import { spacing } from '../../theme';
-import { AppText, IconButton, InputBox } from '../ui';
+import { AppText, Button, IconButton, InputBox } from '../ui';
 import type { EditorPageControls } from './useEditorPage';
 
 const EMPTY_REQUEST: SearchRequest = {
@@ -58,6 +56,7 @@ export function FindReplaceBar({
   const { t } = useTranslation();
   const { isReady, postMessage } = page;
   const [request, setRequest] = useState(EMPTY_REQUEST);
+  const [isReplacing, setIsReplacing] = useState(false);
   const result = request.search === '' ? undefined : page.searchResult;
   const updateRequest = (changes: Partial<SearchRequest>) =>
     setRequest({ ...request, ...changes });
@@ -72,15 +71,11 @@ export function FindReplaceBar({
     [postMessage],
   );
 
-  const renderCommand = (command: EditorCommand, icon: LucideIcon) => (
-    <IconButton
-      icon={icon}
-      iconSize={20}
-      label={t(`editor.commands.${command}`)}
-      disabled={request.search === ''}
-      onPress={() => postMessage({ type: 'command', command })}
-    />
-  );
+  const bindCommand = (command: EditorCommand) => ({
+    label: t(`editor.commands.${command}`),
+    disabled: request.search === '',
+    onPress: () => postMessage({ type: 'command', command }),
+  });
   const renderToggle = (
     option: 'isRegex' | 'isCaseSensitive',
     icon: LucideIcon,
@@ -99,7 +94,7 @@ export function FindReplaceBar({
   return (
     <View style={styles.bar}>
       <View style={styles.row}>
-        <View style={styles.field}>
+        <View style={styles.fill}>
           <InputBox
             autoFocus
             label={t('editor.find.search')}
@@ -115,8 +110,8 @@ export function FindReplaceBar({
             actions={result && <MatchSummary {...result} />}
           />
         </View>
-        {renderCommand('findPrevious', ChevronUp)}
-        {renderCommand('findNext', ChevronDown)}
+        <IconButton icon={ChevronUp} {...bindCommand('findPrevious')} />
+        <IconButton icon={ChevronDown} {...bindCommand('findNext')} />
         <IconButton
           icon={X}
           iconSize={20}
@@ -125,19 +120,34 @@ export function FindReplaceBar({
         />
       </View>
       <View style={styles.row}>
-        <View style={styles.field}>
+        <View style={styles.fill}>
           <InputBox
             label={t('editor.find.replace')}
             placeholder={t('editor.find.replace')}
             value={request.replace}
+            onFocus={() => setIsReplacing(true)}
             onChangeText={replace => updateRequest({ replace })}
           />
         </View>
-        {renderCommand('replaceNext', Replace)}
-        {renderCommand('replaceAll', ReplaceAll)}
         {renderToggle('isCaseSensitive', CaseSensitive)}
         {renderToggle('isRegex', Regex)}
       </View>
+      {isReplacing && (
+        <View style={styles.buttons}>
+          <Button
+            compact
+            variant="secondary"
+            style={styles.fill}
+            {...bindCommand('replaceNext')}
+          />
+          <Button
+            compact
+            variant="secondary"
+            style={styles.fill}
+            {...bindCommand('replaceAll')}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -150,6 +160,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
-  field: { flex: 1 },
+  fill: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.xs },
   summary: { paddingRight: spacing.md },
 });

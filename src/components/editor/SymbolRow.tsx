@@ -1,5 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import SquareCode from 'lucide-react-native/icons/square-code';
@@ -11,9 +12,9 @@ import {
   useKeyboardState,
 } from 'react-native-keyboard-controller';
 import type { EditorCommand } from '../../services/editor/pageProtocol';
+import { MIN_TOUCH_SIZE } from '../../theme';
 import { KeyCap } from '../terminal/KeyCap';
 import { RepeatingKey } from '../terminal/RepeatingKey';
-import { IconButton } from '../ui';
 import type { EditorPageControls } from './useEditorPage';
 
 const SYMBOLS = [...'{}()[]=;:"\'/-_$<>|&#*\\`~!'];
@@ -23,7 +24,10 @@ interface Props {
   onShowSnippets(): void;
 }
 
-export function SymbolRow({ page: { postMessage }, onShowSnippets }: Props) {
+export function SymbolRow({
+  page: { postMessage, focusPage },
+  onShowSnippets,
+}: Props) {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const bindCommand = (command: EditorCommand) => ({
@@ -33,16 +37,35 @@ export function SymbolRow({ page: { postMessage }, onShowSnippets }: Props) {
 
   return (
     <View role="toolbar" aria-label={t('editor.keys')} style={styles.row}>
-      <IconButton icon={Undo2} iconSize={20} {...bindCommand('undo')} />
-      <IconButton icon={Redo2} iconSize={20} {...bindCommand('redo')} />
+      <View style={styles.commands}>
+        <KeyCap icon={Undo2} {...bindCommand('undo')} />
+        <KeyCap icon={Redo2} {...bindCommand('redo')} />
+        <KeyCap {...bindCommand('indent')} />
+        <RepeatingKey icon={ArrowLeft} {...bindCommand('cursorLeft')} />
+        <RepeatingKey icon={ArrowRight} {...bindCommand('cursorRight')} />
+        <KeyCap
+          icon={SquareCode}
+          label={t('editor.snippets.title')}
+          onPress={() => onShowSnippets()}
+        />
+        <KeyCap
+          icon={isKeyboardVisible ? KeyboardOff : Keyboard}
+          label={t(
+            isKeyboardVisible
+              ? 'terminal.keys.hideKeyboard'
+              : 'terminal.keys.showKeyboard',
+          )}
+          onPress={() =>
+            isKeyboardVisible ? KeyboardController.dismiss() : focusPage()
+          }
+        />
+      </View>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
+        style={styles.symbols}
       >
-        <KeyCap {...bindCommand('indent')} />
-        <RepeatingKey icon={ArrowLeft} {...bindCommand('cursorLeft')} />
-        <RepeatingKey icon={ArrowRight} {...bindCommand('cursorRight')} />
         {SYMBOLS.map(text => (
           <KeyCap
             key={text}
@@ -51,22 +74,13 @@ export function SymbolRow({ page: { postMessage }, onShowSnippets }: Props) {
           />
         ))}
       </ScrollView>
-      <IconButton
-        icon={SquareCode}
-        iconSize={20}
-        label={t('editor.snippets.title')}
-        onPress={() => onShowSnippets()}
-      />
-      {isKeyboardVisible && (
-        <IconButton
-          icon={KeyboardOff}
-          iconSize={20}
-          label={t('terminal.keys.hideKeyboard')}
-          onPress={() => KeyboardController.dismiss()}
-        />
-      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', padding: 2 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', padding: 2 },
+  commands: { flexDirection: 'row', flexGrow: 1 },
+  // Wraps to a row of its own on a phone held upright.
+  symbols: { flexGrow: 10, flexBasis: 6 * MIN_TOUCH_SIZE },
+});

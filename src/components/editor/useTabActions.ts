@@ -66,6 +66,7 @@ export function useTabActions(file: OpenFile, page: EditorPageControls) {
     const line = await promptText({
       title: t('editor.goToLine'),
       label: t('editor.lineNumber'),
+      inputMode: 'numeric',
       confirmLabel: t('files.go'),
       onSubmit: async text => parseLineNumber(text),
     });

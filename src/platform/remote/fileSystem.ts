@@ -51,6 +51,8 @@ export interface RemoteFileSystem {
   getHomeDirectory(): Promise<string>;
   /** Unsorted, without `.` and `..`. */
   listDirectory(path: string): Promise<DirectoryEntry[]>;
+  /** Follows no link. Includes dangling links, which some FTP servers omit from `listDirectory`. */
+  listEntryTypes(path: string): Promise<{ name: string; type: FileType }[]>;
   /** Follows links. `null` if nothing is there. */
   getStat(path: string): Promise<FileStat | null>;
   /** Does not follow a link. `null` if nothing is there. */

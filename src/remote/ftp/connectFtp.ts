@@ -11,6 +11,7 @@ import {
   getStat,
   LIST_COMMANDS,
   listDirectory,
+  listEntryTypes,
 } from './ftpMetadata';
 import { DEFAULT_FTP_TIMEOUTS, FtpSession } from './FtpSession';
 import { downloadFile, uploadFile } from './ftpTransfers';
@@ -80,6 +81,7 @@ export async function connectFtp(
     listDirectory: bindToMainSession((client, path) =>
       listDirectory(client, path, listCommands),
     ),
+    listEntryTypes: bindToMainSession(listEntryTypes),
     getStat: bindToMainSession(getStat),
     getEntryType: bindToMainSession(getEntryType),
     getFileDetails: bindToMainSession(getFileDetails),

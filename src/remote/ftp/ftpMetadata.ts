@@ -73,6 +73,11 @@ export async function listDirectory(
   return entries;
 }
 
+export async function listEntryTypes(client: Client, path: string) {
+  const entries = await readDirectory(client, path, LIST_COMMANDS);
+  return entries.map(({ name, type }) => ({ name, type }));
+}
+
 export async function getModifiedTime(
   client: Client,
   path: string,

@@ -57,10 +57,12 @@ async function storeContent(
       }
       source.readChunk(offset, length).then(
         chunk => stream.push(Buffer.from(chunk)),
-        error => stream.destroy(error),
+        error => client.ftp.closeWithError(error),
       );
       offset += length;
     },
+    // The data socket's error is passed on to its source, where it would close the client.
+    destroy: (_error, callback) => callback(null),
   });
   try {
     await client.uploadFrom(stream, path);

@@ -6,7 +6,12 @@ import {
 import { AppError, getErrorMessage, type ErrorCode } from '../../utils/errors';
 import { ignoreRefusal } from '../../utils/fileErrors';
 import { sendRequest } from './sendRequest';
-import { getFileDetails, getStat, listDirectory } from './sftpMetadata';
+import {
+  getFileDetails,
+  getStat,
+  listDirectory,
+  listEntryTypes,
+} from './sftpMetadata';
 import { downloadFile, uploadFile } from './sftpTransfers';
 
 const START_ERROR_PATTERNS: [ErrorCode, RegExp][] = [
@@ -61,6 +66,7 @@ export async function openSftp(client: Client): Promise<RemoteFileSystem> {
       sendRequest<string>('~', callback => sftp.realpath('.', callback)),
     ),
     listDirectory: bindToChannel(listDirectory),
+    listEntryTypes: bindToChannel(listEntryTypes),
     getStat: bindToChannel((sftp, path: string) => getStat(sftp, path)),
     getEntryType: bindToChannel(
       async (sftp, path: string) =>

@@ -91,7 +91,9 @@ async function readDirectory(
       }
       const batch = await reads.takeResult();
       if (!batch) {
-        return [...entriesByName.values()];
+        return [...entriesByName.values()].filter(entry =>
+          isEntryName(entry.filename),
+        );
       }
       batch.forEach(entry => entriesByName.set(entry.filename, entry));
     }
@@ -104,13 +106,13 @@ export async function listDirectory(
   sftp: SFTPWrapper,
   path: string,
 ): Promise<DirectoryEntry[]> {
-  const entries = (await readDirectory(sftp, path))
-    .filter(({ filename }) => isEntryName(filename))
-    .map(({ filename, attrs }) => ({
+  const entries = (await readDirectory(sftp, path)).map(
+    ({ filename, attrs }) => ({
       ...toFileStat(attrs),
       name: filename,
       isLink: attrs.isSymbolicLink(),
-    }));
+    }),
+  );
   await Promise.all(
     entries
       .filter(entry => entry.isLink)
@@ -120,6 +122,13 @@ export async function listDirectory(
       }),
   );
   return entries;
+}
+
+export async function listEntryTypes(sftp: SFTPWrapper, path: string) {
+  return (await readDirectory(sftp, path)).map(({ filename, attrs }) => ({
+    name: filename,
+    type: toFileType(attrs),
+  }));
 }
 
 /** SFTP 3 reports the hard link count only in a listing's `ls -l` lines. */

@@ -78,12 +78,15 @@ export class TabStorage {
     return this.readFile(this.recoveryCopyPath);
   }
 
-  async writeRecoveryCopy(data: Uint8Array): Promise<void> {
-    await this.dependencies.deviceFiles.deletePath(this.recoveryCopyPath);
-    await this.dependencies.deviceFiles.appendBytes(
-      this.recoveryCopyPath,
-      data,
-    );
+  writeRecoveryCopy(data: Uint8Array): Promise<void> {
+    const { deviceFiles } = this.dependencies;
+    return this.enqueueTask(async () => {
+      if (this.isDeleted) {
+        throw new Error('The tab is closed');
+      }
+      await deviceFiles.deletePath(this.recoveryCopyPath);
+      await deviceFiles.appendBytes(this.recoveryCopyPath, data);
+    });
   }
 
   deleteAll(): Promise<void> {

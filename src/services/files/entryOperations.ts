@@ -1,7 +1,4 @@
-import type {
-  DirectoryEntry,
-  RemoteFileSystem,
-} from '../../platform/remote/fileSystem';
+import type { RemoteFileSystem } from '../../platform/remote/fileSystem';
 import { AppError, hasErrorCode } from '../../utils/errors';
 import { createFileError } from '../../utils/fileErrors';
 import { isEntryName, joinPath } from '../../utils/remotePath';
@@ -40,19 +37,12 @@ export function isRefusal(error: unknown): boolean {
   );
 }
 
-const isRealDirectory = (entry: DirectoryEntry) =>
-  entry.type === 'directory' && !entry.isLink;
-
-/** Deletes a file, a link, or a directory with its contents. It never follows a link. */
-export async function deleteRecursively(
+async function deleteDirectory(
   fileSystem: RemoteFileSystem,
   path: string,
 ): Promise<void> {
-  if ((await fileSystem.getEntryType(path)) !== 'directory') {
-    return fileSystem.deleteFile(path);
-  }
-  const entries = await fileSystem.listDirectory(path);
-  const files = entries.filter(entry => !isRealDirectory(entry));
+  const entries = await fileSystem.listEntryTypes(path);
+  const files = entries.filter(entry => entry.type !== 'directory');
   while (files.length > 0) {
     await Promise.all(
       files
@@ -60,8 +50,18 @@ export async function deleteRecursively(
         .map(file => fileSystem.deleteFile(joinPath(path, file.name))),
     );
   }
-  for (const directory of entries.filter(isRealDirectory)) {
-    await deleteRecursively(fileSystem, joinPath(path, directory.name));
+  for (const { name } of entries.filter(entry => entry.type === 'directory')) {
+    await deleteDirectory(fileSystem, joinPath(path, name));
   }
   await fileSystem.deleteEmptyDirectory(path);
+}
+
+/** Deletes a file, a link, or a directory with its contents. It never follows a link. */
+export async function deleteRecursively(
+  fileSystem: RemoteFileSystem,
+  path: string,
+): Promise<void> {
+  return (await fileSystem.getEntryType(path)) === 'directory'
+    ? deleteDirectory(fileSystem, path)
+    : fileSystem.deleteFile(path);
 }
