@@ -6,6 +6,8 @@ import { isSameSize } from './shells/terminalSize';
 import type { Shell } from './shells/types';
 import type { PageAttachment, TerminalPage } from './types';
 
+const CTRL_C = '\x03';
+
 /** Connects a tab's current page to its current shell. Either can be missing or replaced at any time. */
 export class TabView {
   readonly output = new TabOutput(isPaused => this.shell?.setPaused(isPaused));
@@ -80,6 +82,9 @@ export class TabView {
         this.shell?.sendInput(
           new Uint8Array(Buffer.from(event.data, event.encoding)),
         );
+        if (event.data === CTRL_C) {
+          this.output.handleInterrupt();
+        }
         break;
       case 'paste':
         this.hasSentInput = true;

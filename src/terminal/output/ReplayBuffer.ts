@@ -1,4 +1,5 @@
 import { encodeUtf8 } from '../../utils/utf8';
+import { SCROLLBACK_LINE_COUNT } from '../pageProtocol';
 import { PrivateModeTracker } from './PrivateModeTracker';
 
 /** xterm.js parses this much within about a frame. */
@@ -11,6 +12,11 @@ export const MAX_BUFFER_BYTES = 3 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 64;
 /** A program has stopped waiting for an older query, and would read the reply as typed text. */
 const QUERY_TIMEOUT_MS = 10_000;
+/** A smaller backlog is parsed quickly enough. */
+const MIN_SKIPPABLE_BYTES = 2 * MAX_BATCH_BYTES;
+/** The scrollback and the tallest screen. */
+const SKIP_RETAINED_LINES = SCROLLBACK_LINE_COUNT + 500;
+const LINE_FEED = 0x0a;
 /** CAN aborts an escape sequence whose end was discarded. */
 const CANCEL = '\x18';
 
@@ -31,14 +37,21 @@ type Entry = OutputEntry | Divider;
 export type Batch =
   Divider | { type: 'output'; chunks: Uint8Array[]; isReplay: boolean };
 
-function measureEntries(entries: Entry[]): number {
-  return entries.reduce(
-    (total, entry) =>
-      total +
-      ENTRY_OVERHEAD_BYTES +
-      (entry.type === 'output' ? entry.bytes.length : 0),
-    0,
+function measureEntry(entry: Entry): number {
+  return (
+    ENTRY_OVERHEAD_BYTES + (entry.type === 'output' ? entry.bytes.length : 0)
   );
+}
+
+function countLines(entry: Entry): number {
+  let count = 0;
+  if (entry.type === 'output') {
+    let index = entry.bytes.indexOf(LINE_FEED);
+    for (; index !== -1; count++) {
+      index = entry.bytes.indexOf(LINE_FEED, index + 1);
+    }
+  }
+  return count;
 }
 
 /** A tab's recent output: the queue for its page, and the source from which a new page is rebuilt. */
@@ -118,7 +131,9 @@ export class ReplayBuffer {
     if (dividerIndex === -1) {
       this.clearEntries();
     } else {
-      this.byteCount -= measureEntries(this.entries.splice(dividerIndex + 1));
+      for (const entry of this.entries.splice(dividerIndex + 1)) {
+        this.byteCount -= measureEntry(entry);
+      }
       this.rewindToStart();
     }
   }
@@ -148,13 +163,42 @@ export class ReplayBuffer {
     if (this.byteCount <= MAX_BUFFER_BYTES) {
       return;
     }
-    const maxCount = keepUnread ? this.readIndex : this.entries.length;
-    let count = 0;
-    for (const entry of this.entries) {
-      if (count === maxCount || this.byteCount <= RETAINED_BYTES) {
-        break;
+    const count = this.findTailIndex(RETAINED_BYTES, measureEntry);
+    this.discardEntries(keepUnread ? Math.min(count, this.readIndex) : count);
+  }
+
+  /** Discards unread output that the lines after it would push out of the page's scrollback. */
+  skipToScrollback(): void {
+    if (this.unreadByteCount > MIN_SKIPPABLE_BYTES) {
+      const count = this.findTailIndex(
+        SKIP_RETAINED_LINES,
+        countLines,
+        this.readIndex,
+      );
+      if (count > this.readIndex) {
+        this.discardEntries(count);
       }
-      if (count === this.readIndex) {
+    }
+  }
+
+  /** The start of the shortest suffix whose measures add up to `total`, but at least `minIndex`. */
+  private findTailIndex(
+    total: number,
+    measure: (entry: Entry) => number,
+    minIndex = 0,
+  ): number {
+    let index = this.entries.length;
+    let sum = 0;
+    while (index > minIndex && sum < total) {
+      const entry = this.entries[--index];
+      sum += entry ? measure(entry) : 0;
+    }
+    return index;
+  }
+
+  private discardEntries(count: number): void {
+    this.entries.splice(0, count).forEach((entry, index) => {
+      if (index >= this.readIndex) {
         this.markEntryRead(entry);
         this.isReadingAfterGap = true;
       }
@@ -163,11 +207,9 @@ export class ReplayBuffer {
       } else {
         this.discardedModes = new PrivateModeTracker();
       }
-      this.byteCount -= measureEntries([entry]);
+      this.byteCount -= measureEntry(entry);
       this.hasDiscardedOutput = true;
-      count++;
-    }
-    this.entries.splice(0, count);
+    });
     this.readIndex -= count;
     this.checkpointIndex = null;
   }
@@ -181,7 +223,7 @@ export class ReplayBuffer {
   }
 
   private appendEntry(entry: Entry): void {
-    const entryByteCount = measureEntries([entry]);
+    const entryByteCount = measureEntry(entry);
     this.entries.push(entry);
     this.byteCount += entryByteCount;
     this.unreadByteCount += entryByteCount;
@@ -189,7 +231,7 @@ export class ReplayBuffer {
 
   private markEntryRead(entry: Entry): void {
     this.readIndex++;
-    this.unreadByteCount -= measureEntries([entry]);
+    this.unreadByteCount -= measureEntry(entry);
   }
 
   private clearEntries(): void {

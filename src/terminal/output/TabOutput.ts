@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 import { encodeUtf8 } from '../../utils/utf8';
 import type { TerminalPage } from '../types';
-import { ReplayBuffer } from './ReplayBuffer';
+import { MAX_BATCH_BYTES, ReplayBuffer } from './ReplayBuffer';
 
 /** Keeps the page busy while acknowledgements cross the bridge. Further chunks are coalesced. */
 const MAX_BATCHES_IN_FLIGHT = 4;
@@ -9,6 +9,10 @@ const HIGH_WATER_MARK_BYTES = 512 * 1024;
 const LOW_WATER_MARK_BYTES = 256 * 1024;
 /** A page that acknowledges nothing for this long is throttled or dead, and must not block the job. */
 export const PAGE_STALL_TIMEOUT_MS = 3000;
+/** Pages can share a thread, so a hidden page that falls behind gets one batch per interval. */
+export const HIDDEN_BATCH_INTERVAL_MS = 500;
+/** After Ctrl-C, the backlog is skipped for this long, so that the prompt does not wait behind it. */
+export const INTERRUPT_SKIP_MS = 2000;
 /** Serializing a full scrollback blocks the page for several frames, so it is done rarely. */
 const SNAPSHOT_INTERVAL_MS = 30_000;
 const SNAPSHOT_THRESHOLD_BYTES = 64 * 1024;
@@ -21,6 +25,8 @@ export class TabOutput {
   private isVisible = false;
   private isPageStalled = false;
   private stallTimer: ReturnType<typeof setTimeout> | undefined;
+  private throttleTimer: ReturnType<typeof setTimeout> | undefined;
+  private skipDeadline = 0;
   private bytesSinceSnapshot = 0;
   private snapshotRequestedAt = 0;
   private sessionState = { isConnected: false, isTmux: false };
@@ -33,12 +39,17 @@ export class TabOutput {
     this.page = page;
     this.inFlightCount = 0;
     this.isPageStalled = false;
+    this.stopThrottle();
     this.buffer.rewindToStart();
     this.setSessionState(this.sessionState);
     this.flushBuffer();
   }
 
   setVisible(isVisible: boolean): void {
+    if (isVisible && !this.isVisible) {
+      this.stopThrottle();
+      this.buffer.skipToScrollback();
+    }
     this.isVisible = isVisible;
     this.flushBuffer();
   }
@@ -82,6 +93,19 @@ export class TabOutput {
     this.inFlightCount--;
     this.isPageStalled = false;
     this.restartStallTimer();
+    if (!this.isVisible && this.buffer.unreadByteCount > MAX_BATCH_BYTES) {
+      this.throttleTimer ??= setTimeout(() => {
+        this.stopThrottle();
+        this.flushBuffer();
+      }, HIDDEN_BATCH_INTERVAL_MS);
+    } else if (Date.now() < this.skipDeadline) {
+      this.buffer.skipToScrollback();
+    }
+    this.flushBuffer();
+  }
+
+  handleInterrupt(): void {
+    this.skipDeadline = Date.now() + INTERRUPT_SKIP_MS;
     this.flushBuffer();
   }
 
@@ -94,8 +118,18 @@ export class TabOutput {
     this.bytesSinceSnapshot = SNAPSHOT_THRESHOLD_BYTES;
   }
 
+  private stopThrottle(): void {
+    clearTimeout(this.throttleTimer);
+    this.throttleTimer = undefined;
+  }
+
   private flushBuffer(): void {
-    while (this.page && this.inFlightCount < MAX_BATCHES_IN_FLIGHT) {
+    const maxInFlightCount = this.isVisible ? MAX_BATCHES_IN_FLIGHT : 1;
+    while (
+      this.page &&
+      !this.throttleTimer &&
+      this.inFlightCount < maxInFlightCount
+    ) {
       const batch = this.buffer.readBatch();
       if (!batch) {
         break;
@@ -126,6 +160,7 @@ export class TabOutput {
       this.page !== null &&
       this.isVisible &&
       !this.isPageStalled &&
+      Date.now() >= this.skipDeadline &&
       this.buffer.unreadByteCount > waterMark;
     if (shouldPause !== this.isPaused) {
       this.isPaused = shouldPause;
