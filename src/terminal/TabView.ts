@@ -57,6 +57,14 @@ export class TabView {
     this.output.setPage(null);
   }
 
+  sendText(text: string, encoding: 'utf8' | 'latin1' = 'utf8'): void {
+    this.hasSentInput = true;
+    this.shell?.sendInput(new Uint8Array(Buffer.from(text, encoding)));
+    if (text === CTRL_C) {
+      this.output.handleInterrupt();
+    }
+  }
+
   private handleEvent(event: SessionEvent): void {
     switch (event.type) {
       case 'ready':
@@ -78,13 +86,7 @@ export class TabView {
         this.output.handleSnapshot(event.data);
         break;
       case 'input':
-        this.hasSentInput = true;
-        this.shell?.sendInput(
-          new Uint8Array(Buffer.from(event.data, event.encoding)),
-        );
-        if (event.data === CTRL_C) {
-          this.output.handleInterrupt();
-        }
+        this.sendText(event.data, event.encoding);
         break;
       case 'paste':
         this.hasSentInput = true;

@@ -278,6 +278,9 @@ export async function createTerminalService({
     acceptKeepRunning,
     subscribeToOutput,
     deleteHostData,
+    /** Sends `text` as typed input. It is dropped unless the tab is connected. */
+    sendText: (tabId: string, text: string): void =>
+      sessions.get(tabId)?.view.sendText(text),
     attachPage: (tabId: string, page: TerminalPage): PageAttachment =>
       sessions.get(tabId)?.view.attachPage(page) ?? CLOSED_TAB_ATTACHMENT,
     setScreenVisible(isVisible: boolean): void {
