@@ -4,8 +4,9 @@ import type { RemoteCommand } from '../connections/types';
 /** Neither Git, ripgrep nor grep exits with this code. */
 const DIRECTORY_EXIT_CODE = 97;
 
-/** A command starts at home, without the PATH that a login profile sets. */
+/** A command lacks the PATH that a login profile sets, and an rc file may have left the home directory. */
 const ENTER_DIRECTORY_SCRIPT = `PATH="$PATH:/usr/local/bin:/opt/homebrew/bin:$HOME/.local/bin:$HOME/.cargo/bin"
+cd 2>/dev/null
 cd "$1" 2>/dev/null || exit ${DIRECTORY_EXIT_CODE}
 shift`;
 

@@ -3,11 +3,8 @@ import type { SearchMatch } from './types';
 /** grep prints the whole line of a minified file. */
 const MAX_TEXT_LENGTH = 2_000;
 
-const HEADER = /([^\0]*)\0(nul|colon)\0/y;
-const LOCATION_PATTERNS = {
-  nul: /^\.\/([^\0]+)\0(\d+):/gm,
-  colon: /^\.\/([^]+?):(\d+):/gm,
-};
+const HEADER = /([^\0]+)\0/y;
+const LOCATION = /^\.\/([^\0]+)\0(\d+):/gm;
 /** ripgrep prints this line among the matches, with no NUL after the path. */
 const BINARY_FILE_NOTICE = /^[^]*\(found "\\0" byte around offset \d+\)\n\.\//;
 
@@ -16,7 +13,6 @@ export class MatchParser {
   directory = '';
   readonly matches: SearchMatch[] = [];
   private readonly decoder = new TextDecoder();
-  private locationPattern: RegExp | null = null;
   /** The match whose text is being read. */
   private pendingMatch: SearchMatch | null = null;
   private buffer = '';
@@ -32,12 +28,12 @@ export class MatchParser {
 
   /** Returns `false` when it needs more input. */
   private readNextPart(): boolean {
-    if (!this.locationPattern) {
+    if (!this.directory) {
       return this.readHeader();
     }
     return this.pendingMatch
       ? this.readText(this.pendingMatch)
-      : this.readLocation(this.locationPattern);
+      : this.readLocation();
   }
 
   private consumePattern(pattern: RegExp): string[] {
@@ -48,16 +44,12 @@ export class MatchParser {
   }
 
   private readHeader(): boolean {
-    const [directory = '', separator] = this.consumePattern(HEADER);
-    if (separator === 'nul' || separator === 'colon') {
-      this.directory = directory;
-      this.locationPattern = LOCATION_PATTERNS[separator];
-    }
-    return this.locationPattern !== null;
+    this.directory = this.consumePattern(HEADER)[0] ?? '';
+    return this.directory !== '';
   }
 
-  private readLocation(pattern: RegExp): boolean {
-    const [path, line] = this.consumePattern(pattern);
+  private readLocation(): boolean {
+    const [path, line] = this.consumePattern(LOCATION);
     if (path) {
       this.pendingMatch = {
         path: path.replace(BINARY_FILE_NOTICE, ''),
@@ -78,10 +70,7 @@ export class MatchParser {
       return false;
     }
     this.pendingMatch = null;
-    // BusyBox's grep cannot exclude a directory.
-    if (!`/${match.path}`.includes('/.git/')) {
-      this.matches.push({ ...match, text: match.text.trim() });
-    }
+    this.matches.push({ ...match, text: match.text.trim() });
     return true;
   }
 }

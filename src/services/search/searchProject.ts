@@ -40,12 +40,9 @@ function checkExit(
   if (!hasStarted) {
     throw new AppError('commandNotStarted', 'No header arrived', { detail });
   }
-  // Exit code 1 means that nothing matched.
-  if (exitCode === 0 || exitCode === 1) {
-    return null;
-  }
-  const warning = FILE_ERROR.exec(detail)?.[1];
-  if (!warning) {
+  const warning = FILE_ERROR.exec(detail)?.[1] ?? null;
+// Exit code 1 means that nothing matched.
+if (!warning && exitCode !== 0 && exitCode !== 1) {
     throw new AppError('searchFailed', `Exit code ${exitCode}`, { detail });
   }
   return warning;
