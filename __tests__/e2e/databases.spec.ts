@@ -33,18 +33,28 @@ for (const { engine, isDirect, slowSelect } of ENGINES) {
       );
       await expect(page.getByText('600 rows affected')).toBeVisible();
       await runQuery(page, 'SELECT * FROM tides ORDER BY n');
-      await expect(page.getByText('Truncated: only the first 500 rows')).toBeVisible();
+      await expect(
+        page.getByText('Truncated: only the first 500 rows'),
+      ).toBeVisible();
       await expect(getButton(page, '0 NULL')).toBeVisible();
-      await expect(page.getByText('Not encrypted', { exact: true })).toBeVisible({ visible: isDirect });
+      await expect(
+        page.getByText('Not encrypted', { exact: true }),
+      ).toBeVisible({ visible: isDirect });
     });
 
-    test('shows the server’s error, and keeps the query across a restart', async ({ page }) => {
+    test('shows the server’s error, and keeps the query across a restart', async ({
+      page,
+    }) => {
       await runQuery(page, 'SELECT no_such_column');
-      await expect(page.getByRole('alert')).toHaveText(/^ERROR.*no_such_column/);
+      await expect(page.getByRole('alert')).toHaveText(
+        /^ERROR.*no_such_column/,
+      );
       await app.restart();
       await openTool(page, 'Databases');
       await getButton(page, database.options.database).tap();
-      await expect(getTextbox(page, 'Query')).toHaveValue('SELECT no_such_column');
+      await expect(getTextbox(page, 'Query')).toHaveValue(
+        'SELECT no_such_column',
+      );
     });
 
     test('Cancel stops a query', async ({ page }) => {

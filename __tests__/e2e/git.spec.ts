@@ -15,7 +15,10 @@ test.beforeEach(async ({ page, openApp, sshServer, startProxy }) => {
   await openTool(page, 'Git');
 });
 
-test('a change is reviewed, staged, committed and pushed', async ({ page, sshServer }) => {
+test('a change is reviewed, staged, committed and pushed', async ({
+  page,
+  sshServer,
+}) => {
   await getButton(page, 'README.md').tap();
   await expect(page.getByText('A new line')).toBeVisible();
   await getButton(page, 'Back').tap();
@@ -28,12 +31,15 @@ test('a change is reviewed, staged, committed and pushed', async ({ page, sshSer
 
   await getButton(page, 'Push').tap();
   await expect(page.getByText('0 ahead, 0 behind origin/main')).toBeVisible();
-  expect(await sshServer.runCommand('git -C ../origin.git log -1 --format=%s main')).toBe(
-    'Explain $(it)\n',
-  );
+  expect(
+    await sshServer.runCommand('git -C ../origin.git log -1 --format=%s main'),
+  ).toBe('Explain $(it)\n');
 });
 
-test('Pull offers to merge branches that have diverged', async ({ page, sshServer }) => {
+test('Pull offers to merge branches that have diverged', async ({
+  page,
+  sshServer,
+}) => {
   await getButton(page, 'README.md').waitFor();
   await sshServer.runCommand(
     'cd project; git config pull.ff only; git reset -q --hard HEAD~; git commit -q --allow-empty -m ours',
@@ -47,12 +53,21 @@ test('a commit message survives leaving the screen', async ({ page }) => {
   await getTextbox(page, 'Commit message').fill('Half a thought');
   await getButton(page, 'Back').tap();
   await openTool(page, 'Git');
-  await expect(getTextbox(page, 'Commit message')).toHaveValue('Half a thought');
+  await expect(getTextbox(page, 'Commit message')).toHaveValue(
+    'Half a thought',
+  );
 });
 
-test('a commit cut short keeps its message and its warning across a restart', async ({ page, sshServer }) => {
+test('a commit cut short keeps its message and its warning across a restart', async ({
+  page,
+  sshServer,
+}) => {
   const warning = page.getByText('did not hear whether the commit was made');
-  sshServer.writeFile('project/.git/hooks/pre-commit', '#!/bin/sh\necho started > ~/hook; sleep 600', 0o755);
+  sshServer.writeFile(
+    'project/.git/hooks/pre-commit',
+    '#!/bin/sh\necho started > ~/hook; sleep 600',
+    0o755,
+  );
   sshServer.writeFile('hook', '');
   await getTextbox(page, 'Commit message').fill('In a tunnel');
   await getButton(page, 'Commit').tap();

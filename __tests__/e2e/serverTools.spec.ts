@@ -1,12 +1,26 @@
 import http from 'node:http';
-import { findFreePort, isPortFree, listenOnLoopback } from '../../dev/servers/support/ports';
+import {
+  findFreePort,
+  isPortFree,
+  listenOnLoopback,
+} from '../../dev/servers/support/ports';
 import { expect, test } from '../support/fixtures';
 import { getButton, getTextbox } from '../support/locators';
 import { addTunnel, openTool } from '../support/toolScreens';
 
-test('each server tool opens the Paywall on the free tier', async ({ page, openApp, sshServer }) => {
+test('each server tool opens the Paywall on the free tier', async ({
+  page,
+  openApp,
+  sshServer,
+}) => {
   await openApp({ hosts: [{ server: sshServer }] });
-  for (const name of ['Project search', 'Git', 'Tunnels', 'Databases', 'Server panel']) {
+  for (const name of [
+    'Project search',
+    'Git',
+    'Tunnels',
+    'Databases',
+    'Server panel',
+  ]) {
     await openTool(page, name);
     await expect(getButton(page, 'Subscribe')).toBeVisible();
     await getButton(page, 'Back').tap();
@@ -16,7 +30,10 @@ test('each server tool opens the Paywall on the free tier', async ({ page, openA
 
 test.describe('project search', () => {
   test.beforeEach(async ({ page, openApp, sshServer }) => {
-    sshServer.writeFile('project/long.txt', `${'filler\n'.repeat(1499)}the needle\n`);
+    sshServer.writeFile(
+      'project/long.txt',
+      `${'filler\n'.repeat(1499)}the needle\n`,
+    );
     await openApp({ hosts: [{ server: sshServer }], pro: true });
     await openTool(page, 'Project search');
   });
@@ -26,14 +43,16 @@ test.describe('project search', () => {
     await getTextbox(page, 'Text to find').fill('Needle');
     await getButton(page, 'Search').tap();
     await getButton(page, 'long.txt:1500').tap();
-    const editor = page.getByTitle('Code editor').contentFrame();
+    const editor = page.getByTitle('Editor').contentFrame();
     await expect(editor.getByText('the needle')).toBeInViewport();
   });
 
   test('stops at the limit with a note', async ({ page }) => {
     await getTextbox(page, 'Text to find').fill('filler');
     await page.keyboard.press('Enter');
-    await expect(page.getByText('Showing the first 1000 matches')).toBeVisible();
+    await expect(
+      page.getByText('Showing the first 1000 matches'),
+    ).toBeVisible();
   });
 
   test('a chosen folder is remembered for Git', async ({ page, sshServer }) => {
@@ -43,7 +62,9 @@ test.describe('project search', () => {
     await getButton(page, 'Use this folder').tap();
     await getButton(page, 'Back').tap();
     await openTool(page, 'Git');
-    await expect(getTextbox(page, 'Folder')).toHaveValue(sshServer.projectDirectory);
+    await expect(getTextbox(page, 'Folder')).toHaveValue(
+      sshServer.projectDirectory,
+    );
   });
 });
 
@@ -52,24 +73,31 @@ test.describe('tunnels', () => {
   let localPort;
   let remotePort;
 
-  test.beforeEach(async ({ page, openApp, sshServer, startProxy, stopAfterTest }) => {
-    const site = http.createServer((_request, response) =>
-      response.setHeader('Content-Type', 'text/html').end('Private site'),
-    );
-    remotePort = await findFreePort();
-    await listenOnLoopback(site, remotePort);
-    stopAfterTest({ stop: () => site.close() });
-    proxy = await startProxy({ targetPort: sshServer.port });
-    await openApp({ hosts: [{ server: sshServer, port: proxy.port }], pro: true });
-    localPort = await findFreePort();
-    await openTool(page, 'Tunnels');
-  });
+  test.beforeEach(
+    async ({ page, openApp, sshServer, startProxy, stopAfterTest }) => {
+      const site = http.createServer((_request, response) =>
+        response.setHeader('Content-Type', 'text/html').end('Private site'),
+      );
+      remotePort = await findFreePort();
+      await listenOnLoopback(site, remotePort);
+      stopAfterTest({ stop: () => site.close() });
+      proxy = await startProxy({ targetPort: sshServer.port });
+      await openApp({
+        hosts: [{ server: sshServer, port: proxy.port }],
+        pro: true,
+      });
+      localPort = await findFreePort();
+      await openTool(page, 'Tunnels');
+    },
+  );
 
   test('a tunnel starts, opens in the browser and stops', async ({ page }) => {
     await addTunnel(page, localPort, remotePort);
     await page.getByRole('switch').tap();
     await getButton(page, 'Open in browser').tap();
-    await expect(page.getByTitle('Web page').contentFrame().getByText('Private site')).toBeVisible();
+    await expect(
+      page.getByTitle('Web page').contentFrame().getByText('Private site'),
+    ).toBeVisible();
     await getButton(page, 'Back').tap();
     await page.getByRole('switch').tap();
     await expect.poll(() => isPortFree(localPort)).toBe(true);
@@ -77,13 +105,17 @@ test.describe('tunnels', () => {
 
   test('a privileged local port is refused', async ({ page }) => {
     await addTunnel(page, 1023, remotePort);
-    await expect(page.getByRole('alert')).toHaveText('Enter a port from 1024 to 65535.');
+    await expect(page.getByRole('alert')).toHaveText(
+      'Enter a port from 1024 to 65535.',
+    );
   });
 
   test('a busy local port is named', async ({ page }) => {
     await addTunnel(page, remotePort, remotePort);
     await page.getByRole('switch').tap();
-    await expect(page.getByRole('alert')).toContainText(`Port ${remotePort} is in use`);
+    await expect(page.getByRole('alert')).toContainText(
+      `Port ${remotePort} is in use`,
+    );
     await expect(page.getByRole('switch')).not.toBeChecked();
   });
 
@@ -106,8 +138,12 @@ test.describe('server panel', () => {
   test('shows the server’s figures', async ({ page, openApp, sshServer }) => {
     await openApp({ hosts: [{ server: sshServer }], pro: true });
     await openTool(page, 'Server panel');
-    await expect(page.getByRole('group', { name: 'Uptime', exact: true })).toContainText(/\d min/);
-    await expect(page.getByRole('progressbar', { name: 'Memory' })).toBeVisible();
+    await expect(
+      page.getByRole('group', { name: 'Uptime', exact: true }),
+    ).toContainText(/\d min/);
+    await expect(
+      page.getByRole('progressbar', { name: 'Memory' }),
+    ).toBeVisible();
     await expect(page.getByText(/^PID \d+/).first()).toBeVisible();
   });
 
@@ -117,7 +153,8 @@ test.describe('server panel', () => {
       const app = await openApp({ hosts: [{ server }], pro: true });
       await openTool(app.page, 'Server panel');
       await app.page.getByRole('progressbar', { name: 'Memory' }).waitFor();
-      const countCommands = () => server.readLog().split('Starting session: command').length - 1;
+      const countCommands = () =>
+        server.readLog().split('Starting session: command').length - 1;
       return { ...app, countCommands };
     }
 
@@ -126,7 +163,9 @@ test.describe('server panel', () => {
     // A second device's polls show that two intervals have passed.
     const visible = await openPanel();
     const commandCount = hidden.countCommands();
-    await expect.poll(visible.countCommands, { timeout: 40_000 }).toBeGreaterThan(2);
+    await expect
+      .poll(visible.countCommands, { timeout: 40_000 })
+      .toBeGreaterThan(2);
     expect(hidden.countCommands()).toBe(commandCount);
 
     await hidden.controls.setLifecycleState('active');

@@ -8,7 +8,11 @@ export async function openTool(page: Page, name: string): Promise<void> {
   await getButton(page, name).tap();
 }
 
-export async function addTunnel(page: Page, localPort: number, remotePort: number) {
+export async function addTunnel(
+  page: Page,
+  localPort: number,
+  remotePort: number,
+) {
   await getButton(page, 'Add tunnel').tap();
   await getTextbox(page, 'Local port').fill(String(localPort));
   await getTextbox(page, 'Remote host').fill('127.0.0.1');
@@ -16,9 +20,16 @@ export async function addTunnel(page: Page, localPort: number, remotePort: numbe
   await getButton(page, 'Save').tap();
 }
 
-export async function addDatabase(page: Page, options: DatabaseOptions, { isDirect = false } = {}) {
+export async function addDatabase(
+  page: Page,
+  options: DatabaseOptions,
+  { isDirect = false } = {},
+) {
   await getButton(page, 'Add connection').tap();
-  await getRadio(page, options.engine === 'mysql' ? 'MySQL' : 'PostgreSQL').tap();
+  await getRadio(
+    page,
+    options.engine === 'mysql' ? 'MySQL' : 'PostgreSQL',
+  ).tap();
   await getTextbox(page, 'Host').fill(options.hostname);
   await getTextbox(page, 'Port').fill(String(options.port));
   await getTextbox(page, 'Database').fill(options.database);

@@ -19,13 +19,22 @@ describe.each([
       "SELECT 9223372036854775807, 1.10, TIMESTAMP '2024-03-31 02:30:00.123456', NULL, '', 'año 👻 ? :x'",
     );
     expect(rows).toEqual([
-      ['9223372036854775807', '1.10', '2024-03-31 02:30:00.123456', null, '', 'año 👻 ? :x'],
+      [
+        '9223372036854775807',
+        '1.10',
+        '2024-03-31 02:30:00.123456',
+        null,
+        '',
+        'año 👻 ? :x',
+      ],
     ]);
   });
 
   test('columns with the same name are both kept', async () => {
     const { results } = await runQuery(database, 'SELECT 1 AS a, 2 AS a');
-    expect(results).toMatchObject([{ columns: ['a', 'a'], rows: [['1', '2']] }]);
+    expect(results).toMatchObject([
+      { columns: ['a', 'a'], rows: [['1', '2']] },
+    ]);
   });
 
   test.each([
@@ -62,7 +71,10 @@ describe.each([
 
   test('a write that returns more rows than the cap is kept whole', async () => {
     const table = await database.createTable(900);
-    const { results } = await runQuery(database, `DELETE FROM ${table} RETURNING n`);
+    const { results } = await runQuery(
+      database,
+      `DELETE FROM ${table} RETURNING n`,
+    );
     expect(results[0].isTruncated).toBe(true);
     expect(await database.countRows(table)).toBe(0);
   });
@@ -132,7 +144,9 @@ describe.each([
   });
 
   test('a refused login has the server’s text', async () => {
-    await expect(database.connect({ username: 'stranger' })).rejects.toMatchObject({
+    await expect(
+      database.connect({ username: 'stranger' }),
+    ).rejects.toMatchObject({
       code: 'databaseLoginRefused',
       params: { detail: expect.stringContaining('stranger') },
     });
@@ -148,7 +162,9 @@ describe.each([
 
 describe('only PostgreSQL', () => {
   test('a server that requires TLS is named as such', async () => {
-    const server = await startScratchDatabase('postgres', { requiresTls: true });
+    const server = await startScratchDatabase('postgres', {
+      requiresTls: true,
+    });
     runAfterTest(server.stop);
     await expect(postgres.connect(server.options)).rejects.toMatchObject({
       code: 'databaseRequiresTls',
@@ -173,11 +189,22 @@ describe('only PostgreSQL', () => {
   test('COMMIT after an error is reported as a rollback', async () => {
     const client = await postgres.connect();
     await client.runQuery('BEGIN; SELECT 1 / 0');
-    expect((await client.runQuery('COMMIT')).results[0].command).toBe('ROLLBACK');
+    expect((await client.runQuery('COMMIT')).results[0].command).toBe(
+      'ROLLBACK',
+    );
   });
 });
 
 describe('only MySQL', () => {
+  test('a locking select without autocommit opens a transaction', async () => {
+    const table = await mysql.createTable(1);
+    const outcome = await runQuery(
+      mysql,
+      `SET autocommit = 0; SELECT * FROM ${table} FOR UPDATE`,
+    );
+    expect(outcome.isInTransaction).toBe(true);
+  });
+
   test('binary values are hexadecimal', async () => {
     expect(await mysql.runSql("SELECT unhex('00ff')")).toEqual([['0x00FF']]);
   });

@@ -1,8 +1,16 @@
 import http from 'node:http';
 import { listenOnLoopback } from '../../../dev/servers/support/ports';
-import { fetchGitDiff, fetchGitStatus } from '../../../src/services/git/gitQueries';
+import {
+  fetchGitDiff,
+  fetchGitStatus,
+} from '../../../src/services/git/gitQueries';
 import { waitUntil } from '../../support/waitUntil';
-import { launchWithBusyBox, launchWithServer, ODD_NAMES, runAfterTest } from './support';
+import {
+  launchWithBusyBox,
+  launchWithServer,
+  ODD_NAMES,
+  runAfterTest,
+} from './support';
 
 let app;
 let repository;
@@ -12,13 +20,17 @@ beforeEach(async () => {
   repository = { hostId: app.hostId, subject: app.server.projectDirectory };
 });
 
-const runInProject = (script: string) => app.server.runCommand(`set -e; cd project; ${script}`);
+const runInProject = (script: string) =>
+  app.server.runCommand(`set -e; cd project; ${script}`);
 const writeFile = (path: string, text: string, mode?: number) =>
   app.server.writeFile(`project/${path}`, text, mode);
-const fetchStatus = (directory = '~/project') => fetchGitStatus(app.lease, directory);
+const fetchStatus = (directory = '~/project') =>
+  fetchGitStatus(app.lease, directory);
 const fetchDiff = change => fetchGitDiff(app.lease, repository.subject, change);
 const listChanges = async () =>
-  (await fetchStatus()).changes.map(({ area, kind, path }) => `${area} ${kind} ${path}`);
+  (await fetchStatus()).changes.map(
+    ({ area, kind, path }) => `${area} ${kind} ${path}`,
+  );
 
 /** Resolves to the error's code, or else the state. */
 async function runOperation(operation) {
@@ -62,7 +74,9 @@ rm package.json; mkdir docs; echo new > docs/new.txt`);
   });
 
   test('a directory that is no repository is named as such', async () => {
-    await expect(fetchStatus('~')).rejects.toMatchObject({ code: 'gitNotRepository' });
+    await expect(fetchStatus('~')).rejects.toMatchObject({
+      code: 'gitNotRepository',
+    });
   });
 
   test('a server without Git says so', async () => {
@@ -75,25 +89,40 @@ describe('files', () => {
   test('any name is diffed, staged and unstaged alone', async () => {
     ODD_NAMES.forEach(name => writeFile(name, `${JSON.stringify(name)}\n`));
     const { changes } = await fetchStatus();
-    expect(changes.map(change => change.path).sort()).toEqual([...ODD_NAMES].sort());
+    expect(changes.map(change => change.path).sort()).toEqual(
+      [...ODD_NAMES].sort(),
+    );
     for (const target of changes) {
-      expect((await fetchDiff(target)).lines[1].text).toBe(JSON.stringify(target.path));
+      expect((await fetchDiff(target)).lines[1].text).toBe(
+        JSON.stringify(target.path),
+      );
       await runOperation({ type: 'stage', target });
-      expect(await runInProject('git diff --cached --name-only -z')).toBe(`${target.path}\0`);
+      expect(await runInProject('git diff --cached --name-only -z')).toBe(
+        `${target.path}\0`,
+      );
       await runOperation({ type: 'unstage', target });
     }
   });
 
   test('a name that is not UTF-8 can be staged', async () => {
     await runInProject(`touch "$(printf 'a\\361o')"`);
-    await runOperation({ type: 'stage', target: (await fetchStatus()).changes[0] });
+    await runOperation({
+      type: 'stage',
+      target: (await fetchStatus()).changes[0],
+    });
     expect(await listChanges()).toEqual(['staged added a\ufffdo']);
   });
 
   test('unstaging a rename unstages both of its paths', async () => {
     await runInProject('git mv README.md NEW.md');
-    await runOperation({ type: 'unstage', target: (await fetchStatus()).changes[0] });
-    expect(await listChanges()).toEqual(['unstaged deleted README.md', 'unstaged untracked NEW.md']);
+    await runOperation({
+      type: 'unstage',
+      target: (await fetchStatus()).changes[0],
+    });
+    expect(await listChanges()).toEqual([
+      'unstaged deleted README.md',
+      'unstaged untracked NEW.md',
+    ]);
   });
 
   test('a large diff is truncated and flagged', async () => {
@@ -108,7 +137,10 @@ describe('commit', () => {
   test('makes the first commit, with the message as typed', async () => {
     const message = `--amend it's "$(touch x)" 100% \\n año\n\n#12 body`;
     await runInProject('rm -rf .git; git init -q');
-    expect(await fetchStatus()).toMatchObject({ branch: 'main', lastCommit: null });
+    expect(await fetchStatus()).toMatchObject({
+      branch: 'main',
+      lastCommit: null,
+    });
     await runOperation({ type: 'stage', target: 'all' });
     expect(await runOperation({ type: 'commit', message })).toBe('succeeded');
     expect((await runInProject('git log --format=%B')).trim()).toBe(message);
@@ -121,14 +153,22 @@ describe('commit', () => {
   });
 
   test('says when nothing is staged', async () => {
-    expect(await runOperation({ type: 'commit', message: 'x' })).toBe('gitNothingStaged');
+    expect(await runOperation({ type: 'commit', message: 'x' })).toBe(
+      'gitNothingStaged',
+    );
   });
 
   test('a hook’s refusal is shown and the draft is kept', async () => {
-    writeFile('.git/hooks/pre-commit', '#!/bin/sh\necho lint failed; exit 1', 0o755);
+    writeFile(
+      '.git/hooks/pre-commit',
+      '#!/bin/sh\necho lint failed; exit 1',
+      0o755,
+    );
     await app.git.drafts.updateDraft(repository, { text: 'Fix' });
     await runOperation({ type: 'commit', message: 'Fix' });
-    expect(app.git.getActivity(repository).error.params.detail).toBe('lint failed');
+    expect(app.git.getActivity(repository).error.params.detail).toBe(
+      'lint failed',
+    );
     expect(app.git.drafts.getDraft(repository).text).toBe('Fix');
   });
 
@@ -148,7 +188,9 @@ describe('commit', () => {
     await app.restoreLink();
     app = await app.restart();
     app.server.writeFile('resume', '');
-    await waitUntil(async () => (await fetchStatus()).lastCommit?.endsWith('Fix'));
+    await waitUntil(async () =>
+      (await fetchStatus()).lastCommit?.endsWith('Fix'),
+    );
     expect(app.git.drafts.getDraft(repository)).toMatchObject({
       text: 'Fix',
       unconfirmedOperation: 'commit',
@@ -176,16 +218,22 @@ describe('pull and push', () => {
 
   test('diverged branches merge on request, without the configured editor', async () => {
     await divergeBranches('a', 'b');
-    await runInProject("git config pull.ff only; git config core.editor 'sleep 600;'");
+    await runInProject(
+      "git config pull.ff only; git config core.editor 'sleep 600;'",
+    );
     expect(await runOperation({ type: 'push' })).toBe('gitPushBehind');
     expect(await runOperation({ type: 'pull' })).toBe('gitBranchesDiverged');
-    expect(await runOperation({ type: 'pull', strategy: 'merge' })).toBe('succeeded');
+    expect(await runOperation({ type: 'pull', strategy: 'merge' })).toBe(
+      'succeeded',
+    );
     expect(await runOperation({ type: 'push' })).toBe('succeeded');
   });
 
   test('a conflict is listed with its markers', async () => {
     await divergeBranches('a', 'a');
-    expect(await runOperation({ type: 'pull', strategy: 'merge' })).toBe('gitMergeConflict');
+    expect(await runOperation({ type: 'pull', strategy: 'merge' })).toBe(
+      'gitMergeConflict',
+    );
     expect(await listChanges()).toEqual(['conflicted conflicted a']);
     const { lines } = await fetchDiff((await fetchStatus()).changes[0]);
     expect(lines[1].text).toBe('<<<<<<< HEAD');
@@ -193,7 +241,9 @@ describe('pull and push', () => {
 
   test('a remote that asks for a password fails without a prompt', async () => {
     const remote = http.createServer((_request, response) =>
-      response.writeHead(401, { 'WWW-Authenticate': 'Basic realm="git"' }).end(),
+      response
+        .writeHead(401, { 'WWW-Authenticate': 'Basic realm="git"' })
+        .end(),
     );
     await listenOnLoopback(remote, 0);
     runAfterTest(() => remote.close());

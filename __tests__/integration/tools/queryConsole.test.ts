@@ -31,7 +31,9 @@ describe.each(['postgres', 'mysql'])('%s through SSH', engine => {
     await app.restoreLink();
     const restarted = await app.restart();
     await restarted.lease.waitUntilConnected();
-    expect(restarted.databases.drafts.getDraft(queryConsole.draftKey)).toMatchObject({
+    expect(
+      restarted.databases.drafts.getDraft(queryConsole.draftKey),
+    ).toMatchObject({
       text: sql,
       unconfirmedOperation: 'query',
     });
@@ -98,7 +100,8 @@ describe('a database password', () => {
       },
       'db-secret',
     );
-    const readPassword = () => app.secrets.getSecret('dbPassword', connection.id);
+    const readPassword = () =>
+      app.secrets.getSecret('dbPassword', connection.id);
     return { app, connection, readPassword };
   }
 
@@ -106,7 +109,7 @@ describe('a database password', () => {
     const { app, readPassword } = await saveConnection();
     expect(await readPassword()).toBe('db-secret');
     const { storage } = await app.platform.controls.dumpStorage();
-expect(JSON.stringify(storage)).not.toContain('db-secret');
+    expect(JSON.stringify(storage)).not.toContain('db-secret');
   });
 
   test('survives an edit that leaves its field empty', async () => {

@@ -5,7 +5,13 @@ import { launchWithBusyBox, launchWithServer, ODD_NAMES } from './support';
 function search(app, query: string, request = {}, options = {}) {
   return searchProject(
     app.lease,
-    { directory: '~/work', query, isCaseSensitive: false, isRegex: false, ...request },
+    {
+      directory: '~/work',
+      query,
+      isCaseSensitive: false,
+      isRegex: false,
+      ...request,
+    },
     { signal: new AbortController().signal, onProgress() {}, ...options },
   );
 }
@@ -33,7 +39,9 @@ describe.each([
     const { directory, matches } = await search(app, 'needle');
     expect(directory).toBe(app.server.resolvePath('work'));
     expect(new Set(matches)).toEqual(
-      new Set(ODD_NAMES.map(path => ({ path, line: 2, text: 'a Needle:3: x' }))),
+      new Set(
+        ODD_NAMES.map(path => ({ path, line: 2, text: 'a Needle:3: x' })),
+      ),
     );
   });
 
@@ -41,13 +49,18 @@ describe.each([
     const queries = ['--help', `it's "$(echo x)" \`id\``, 'a.*[b\\', 'año %s'];
     app.server.writeFile('work/a.txt', queries.join('\n'));
     for (const query of queries) {
-      expect((await search(app, query)).matches).toMatchObject([{ text: query }]);
+      expect((await search(app, query)).matches).toMatchObject([
+        { text: query },
+      ]);
     }
   });
 
   test('applies the case and regex options', async () => {
     app.server.writeFile('work/a.txt', 'Tide\ntide\ntiide\n');
-    const { matches } = await search(app, '^ti+de$', { isCaseSensitive: true, isRegex: true });
+    const { matches } = await search(app, '^ti+de$', {
+      isCaseSensitive: true,
+      isRegex: true,
+    });
     expect(matches.map(match => match.line)).toEqual([2, 3]);
   });
 
@@ -55,7 +68,9 @@ describe.each([
     app.server.writeFile('work/a.txt', 'text\n');
     await expect(search(app, '[a', { isRegex: true })).rejects.toMatchObject({
       code: 'searchFailed',
-      params: { detail: expect.stringMatching(/unclosed|unmatched|bad regex/i) },
+      params: {
+        detail: expect.stringMatching(/unclosed|unmatched|bad regex/i),
+      },
     });
   });
 
@@ -125,10 +140,17 @@ test('matches stream in, and cancelling ends the server’s process', async () =
     0o755,
   );
   const controller = new AbortController();
-  const result = await search(app, 'needle', {}, {
-    signal: controller.signal,
-    onProgress: ({ matches }) => matches.length > 0 && controller.abort(),
-  });
+  const result = await search(
+    app,
+    'needle',
+    {},
+    {
+      signal: controller.signal,
+      onProgress: ({ matches }) => matches.length > 0 && controller.abort(),
+    },
+  );
   expect(result).toMatchObject({ ending: 'cancelled', matches: [{ line: 1 }] });
-  await waitUntil(() => app.server.runCommand('kill -0 "$(cat pid)" || echo ended'));
+  await waitUntil(() =>
+    app.server.runCommand('kill -0 "$(cat pid)" || echo ended'),
+  );
 });

@@ -6,7 +6,9 @@ import { launchWithBusyBox, launchWithServer } from './support';
 
 describe('panel', () => {
   test('reads every figure from GNU programs', async () => {
-    const snapshot = await fetchServerSnapshot((await launchWithServer()).lease);
+    const snapshot = await fetchServerSnapshot(
+      (await launchWithServer()).lease,
+    );
     expect(Math.abs(snapshot.uptimeSeconds - os.uptime())).toBeLessThan(60);
     expect(snapshot.loadAverages).toHaveLength(3);
     expect(snapshot.memory.totalBytes).toBe(os.totalmem());
@@ -18,7 +20,9 @@ describe('panel', () => {
   });
 
   test('with BusyBox, only the CPU use of processes is unavailable', async () => {
-    const snapshot = await fetchServerSnapshot((await launchWithBusyBox()).lease);
+    const snapshot = await fetchServerSnapshot(
+      (await launchWithBusyBox()).lease,
+    );
     expect(snapshot.memory.totalBytes).toBe(os.totalmem());
     expect(snapshot.disks.length).toBeGreaterThan(0);
     expect(snapshot.processes[0].cpuPercent).toBeNull();
@@ -59,17 +63,28 @@ describe.each([
   test('search works', async () => {
     const { matches } = await searchProject(
       app.lease,
-      { directory: '~/project', query: "from 'node:assert'", isCaseSensitive: true, isRegex: false },
+      {
+        directory: '~/project',
+        query: "from 'node:assert'",
+        isCaseSensitive: true,
+        isRegex: false,
+      },
       { signal: new AbortController().signal, onProgress() {} },
     );
     expect(matches).toMatchObject([{ path: 'test/tides.test.js', line: 1 }]);
   });
 
   test('Git works', async () => {
-    const repository = { hostId: app.hostId, subject: app.server.projectDirectory };
+    const repository = {
+      hostId: app.hostId,
+      subject: app.server.projectDirectory,
+    };
     app.server.writeFile('project/a.txt', 'text\n');
     await app.git.runOperation(repository, { type: 'stage', target: 'all' });
-    await app.git.runOperation(repository, { type: 'commit', message: "It's $done!" });
+    await app.git.runOperation(repository, {
+      type: 'commit',
+      message: "It's $done!",
+    });
     const { lastCommit } = await fetchGitStatus(app.lease, 'project');
     expect(lastCommit).toMatch(/ It's \$done!$/);
   });

@@ -2,7 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import net from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import { findFreePort, isPortFree, listenOnLoopback } from '../../../dev/servers/support/ports';
+import {
+  findFreePort,
+  isPortFree,
+  listenOnLoopback,
+} from '../../../dev/servers/support/ports';
 import { waitUntil } from '../../support/waitUntil';
 import { launchWithServer, runAfterTest } from './support';
 
@@ -44,9 +48,19 @@ function exchangeBytes({ localPort }, data: string | Buffer): Promise<Buffer> {
 
 test('carries several connections at once, byte for byte', async () => {
   const tunnel = await startTunnel();
-  const payloads = [randomBytes(8_000_000), randomBytes(3_000_000), randomBytes(1)];
-  const replies = await Promise.all(payloads.map(data => exchangeBytes(tunnel, data)));
-  expect(replies.map((reply, index) => reply.equals(payloads[index]))).toEqual([true, true, true]);
+  const payloads = [
+    randomBytes(8_000_000),
+    randomBytes(3_000_000),
+    randomBytes(1),
+  ];
+  const replies = await Promise.all(
+    payloads.map(data => exchangeBytes(tunnel, data)),
+  );
+  expect(replies.map((reply, index) => reply.equals(payloads[index]))).toEqual([
+    true,
+    true,
+    true,
+  ]);
 });
 
 test('listens on loopback only', async () => {
@@ -95,7 +109,10 @@ test('names a target that refuses, and keeps listening', async () => {
   await exchangeBytes(tunnel, '');
   expect(getStatus(tunnel)).toMatchObject({
     state: 'connected',
-    error: { code: 'connectionRefused', params: { address: `127.0.0.1:${remotePort}` } },
+    error: {
+      code: 'connectionRefused',
+      params: { address: `127.0.0.1:${remotePort}` },
+    },
   });
 });
 
@@ -114,7 +131,10 @@ async function expirePlan() {
 }
 
 test.each([
-  ['its host is disconnected', () => app.connections.disconnectHost(app.hostId)],
+  [
+    'its host is disconnected',
+    () => app.connections.disconnectHost(app.hostId),
+  ],
   ['its host is deleted', () => app.hosts.deleteHost(app.hostId)],
   ['Pro expires', expirePlan],
 ])('stops when %s', async (_name, triggerStop) => {

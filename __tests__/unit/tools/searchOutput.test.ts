@@ -18,27 +18,42 @@ test('matches do not depend on where chunks end', () => {
     text: fc.string({ unit: fc.constantFrom(...'a1:./ñ👻') }),
   });
   fc.assert(
-    fc.property(fc.array(match), fc.integer({ min: 1, max: 20 }), (matches, chunkSize) => {
-      const lines = matches.map(({ path, line, text }) => `./${path}\0${line}:${text}\n`);
-      expect(parseOutput(lines.join(''), chunkSize)).toEqual(matches);
-    }),
+    fc.property(
+      fc.array(match),
+      fc.integer({ min: 1, max: 20 }),
+      (matches, chunkSize) => {
+        const lines = matches.map(
+          ({ path, line, text }) => `./${path}\0${line}:${text}\n`,
+        );
+        expect(parseOutput(lines.join(''), chunkSize)).toEqual(matches);
+      },
+    ),
     { seed: 1 },
   );
 });
 
 test('a minified line is clipped, and the next match is read', () => {
-  const matches = parseOutput(`./a\x001:${'x'.repeat(1_000_000)}\n./b\x002:y\n`);
+  const matches = parseOutput(
+    `./a\x001:${'x'.repeat(1_000_000)}\n./b\x002:y\n`,
+  );
   expect(matches.map(match => match.text.length)).toEqual([2000, 1]);
 });
 
 test('ripgrep’s notice about a binary file is not part of the next path', () => {
   const notice =
     './a: WARNING: stopped searching binary file after match (found "\\0" byte around offset 70000)\n';
-  expect(parseOutput(`${notice}./b\x002:y\n`)).toEqual([{ path: 'b', line: 2, text: 'y' }]);
+  expect(parseOutput(`${notice}./b\x002:y\n`)).toEqual([
+    { path: 'b', line: 2, text: 'y' },
+  ]);
 });
 
 test('an excerpt starts shortly before the match', () => {
-  const request = { directory: '', query: 'needle', isCaseSensitive: false, isRegex: false };
+  const request = {
+    directory: '',
+    query: 'needle',
+    isCaseSensitive: false,
+    isRegex: false,
+  };
   expect(createExcerpt(`${'x'.repeat(500)}Needle();`, request)).toEqual({
     before: `…${'x'.repeat(30)}`,
     match: 'Needle',

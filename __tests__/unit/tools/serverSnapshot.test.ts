@@ -3,7 +3,10 @@ import fc from 'fast-check';
 import { parseServerSnapshot } from '../../../src/services/panel/fetchServerSnapshot';
 import { parseProcesses } from '../../../src/services/panel/parseProcesses';
 import { parseUptime } from '../../../src/services/panel/parseUptime';
-import { parseDisks, parseMemory } from '../../../src/services/panel/parseUsage';
+import {
+  parseDisks,
+  parseMemory,
+} from '../../../src/services/panel/parseUsage';
 
 const MACOS_SECTIONS = [
   '10:15  up 3 days,  4:05, 2 users, load averages: 1.52 1.71 1.80\n',
@@ -50,11 +53,14 @@ test.each([
   ['2 hrs, 1 user,', 7_200],
   ['40 secs, 1 user,', 40],
 ])('reads an uptime of "%s"', (duration, seconds) => {
-  expect(parseUptime(` 09:41:07 up ${duration}  load average: 0.00, 0.01, 0.05`)).toBe(seconds);
+  expect(
+    parseUptime(` 09:41:07 up ${duration}  load average: 0.00, 0.01, 0.05`),
+  ).toBe(seconds);
 });
 
 test('without MemAvailable, caches count as free', () => {
-  const meminfo = 'MemTotal: 100 kB\nMemFree: 10 kB\nBuffers: 5 kB\nCached: 25 kB\n';
+  const meminfo =
+    'MemTotal: 100 kB\nMemFree: 10 kB\nBuffers: 5 kB\nCached: 25 kB\n';
   expect(parseMemory(meminfo)?.usedFraction).toBe(0.6);
 });
 
@@ -68,21 +74,35 @@ tmpfs 100 0 100 0% /run
 });
 
 test('sorts BusyBox’s processes by their abbreviated sizes', () => {
-  const processes = parseProcesses('PID USER RSS COMMAND\n1 root 900 a\n2 root 1.5g b\n3 root 12m c');
+  const processes = parseProcesses(
+    'PID USER RSS COMMAND\n1 root 900 a\n2 root 1.5g b\n3 root 12m c',
+  );
   expect(processes.map(usage => usage.pid)).toEqual([2, 3, 1]);
 });
 
 test('a ps without CPU and memory columns reports neither', () => {
-  expect(parseProcesses('  PID USER VSZ STAT COMMAND\n 1 root 1600 S /sbin/init -v')).toEqual([
-    { pid: 1, username: 'root', command: '/sbin/init -v', cpuPercent: null, memoryBytes: null },
+  expect(
+    parseProcesses('  PID USER VSZ STAT COMMAND\n 1 root 1600 S /sbin/init -v'),
+  ).toEqual([
+    {
+      pid: 1,
+      username: 'root',
+      command: '/sbin/init -v',
+      cpuPercent: null,
+      memoryBytes: null,
+    },
   ]);
 });
 
 test('missing lines never produce NaN', () => {
-  const sections = MACOS_SECTIONS.map(section => fc.subarray(section.split('\n')));
+  const sections = MACOS_SECTIONS.map(section =>
+    fc.subarray(section.split('\n')),
+  );
   fc.assert(
     fc.property(fc.tuple(...sections), lines => {
-      const snapshot = parseServerSnapshot(lines.map(each => each.join('\n')).join('\0'));
+      const snapshot = parseServerSnapshot(
+        lines.map(each => each.join('\n')).join('\0'),
+      );
       // JSON turns NaN into null.
       expect(JSON.parse(JSON.stringify(snapshot))).toEqual(snapshot);
     }),

@@ -12,7 +12,10 @@ test.each([
   ['postgres', 'DELETE FROM t /* a /* b; */ ; */ WHERE id = 1'],
   ['postgres', 'DELETE FROM t --all?;\nWHERE id = 1'],
   ['postgres', `SELECT data #> '{a}'`],
-  ['postgres', 'CREATE FUNCTION f() RETURNS int BEGIN ATOMIC SELECT CASE WHEN true THEN 1 END; END'],
+  [
+    'postgres',
+    'CREATE FUNCTION f() RETURNS int BEGIN ATOMIC SELECT CASE WHEN true THEN 1 END; END',
+  ],
   ['postgres', 'CREATE RULE r AS ON INSERT TO t DO (NOTIFY a; NOTIFY b)'],
   ['postgres', 'BEGIN'],
   ['mysql', String.raw`SELECT 'a\';', "b\";", ${'`c;`'}`],
@@ -20,9 +23,15 @@ test.each([
   ['mysql', 'SELECT 1--1'],
   ['mysql', '/*!40101 SET NAMES utf8mb4 */'],
   ['mysql', 'CREATE TABLE event (begin date)'],
-  ['mysql', 'CREATE PROCEDURE p() BEGIN IF a THEN DO 1; END IF; CASE a WHEN 1 THEN DO 2; END CASE; END'],
+  [
+    'mysql',
+    'CREATE PROCEDURE p() BEGIN IF a THEN DO 1; END IF; CASE a WHEN 1 THEN DO 2; END CASE; END',
+  ],
 ])('%s keeps %j whole', (engine, statement) => {
-  expect(splitTexts(`${statement}; SELECT 2;`, engine)).toEqual([statement, 'SELECT 2']);
+  expect(splitTexts(`${statement}; SELECT 2;`, engine)).toEqual([
+    statement,
+    'SELECT 2',
+  ]);
 });
 
 test('statements that hold only comments are dropped', () => {
@@ -34,13 +43,17 @@ test('an unterminated string is sent whole', () => {
 });
 
 test('words leave out strings and comments', () => {
-  const [{ words }] = splitStatements("-- update\n(select 'into' from `t`)", 'mysql');
+  const [{ words }] = splitStatements(
+    "-- update\n(select 'into' from `t`)",
+    'mysql',
+  );
   expect(words).toEqual(['SELECT', 'FROM', 'T']);
 });
 
 test.each(['postgres', 'mysql'])('%s never splits inside a string', engine => {
   const text = fc.string({ unit: fc.constantFrom(...';\'"`\\$-/*#(\n e') });
-  const quote = (value: string) => value.replace(engine === 'mysql' ? /['\\]/g : /'/g, '$&$&');
+  const quote = (value: string) =>
+    value.replace(engine === 'mysql' ? /['\\]/g : /'/g, '$&$&');
   fc.assert(
     fc.property(fc.array(text), values => {
       const statements = values.map(value => `SELECT '${quote(value)}'`);

@@ -59,6 +59,8 @@ export const databasesErrors = {
   draftTextTooLong:
     'This text is over {{limit}} characters, so it cannot be kept or sent. Shorten it, or use the terminal.',
   databaseUsernameRequired: 'Enter the database username.',
+  databasePasswordRequired:
+    'This database asks for a password. Edit the connection and enter it.',
   databaseLoginRefused: 'The database refused the login.\n{{detail}}',
   databaseRequiresTls:
     '{{address}} does not allow this login without TLS, which Paguro does not support for databases. Allow it from the SSH server, and connect through SSH.\n{{detail}}',

@@ -64,6 +64,8 @@ export const databasesErrors: typeof en.databasesErrors = {
   draftTextTooLong:
     'Este texto supera los {{limit}} caracteres, así que no se puede guardar ni enviar. Acórtalo o usa la terminal.',
   databaseUsernameRequired: 'Escribe el usuario de la base de datos.',
+  databasePasswordRequired:
+    'Esta base de datos pide una contraseña. Edita la conexión y escríbela.',
   databaseLoginRefused: 'La base de datos rechazó el acceso.\n{{detail}}',
   databaseRequiresTls:
     '{{address}} no permite este acceso sin TLS, y Paguro no admite TLS en bases de datos. Permítelo desde el servidor SSH y conecta por SSH.\n{{detail}}',

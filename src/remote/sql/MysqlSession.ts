@@ -76,6 +76,10 @@ export class MysqlSession implements DriverSession {
       if (!isReadOnly && containsWord(statement, ['FUNCTION'])) {
         await this.loadStoredFunctionNames();
       }
+      // mysql2 reports no status after rows, and with autocommit off, they can open a transaction.
+      if (!isReadOnly && results.at(-1)?.columns.length) {
+        await this.refreshServerStatus();
+      }
       return results;
     } catch (error) {
       // An error carries no status, and some errors, such as a deadlock, end the transaction.

@@ -19,6 +19,9 @@ function classifyLoginError(
   driver: Driver,
   address: string,
 ): AppError {
+  if (error instanceof AppError) {
+    return error;
+  }
   const detail = driver.formatServerError(error);
   if (detail === null) {
     return new AppError('databaseHandshakeFailed', 'The handshake failed', {

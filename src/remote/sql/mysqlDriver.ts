@@ -16,7 +16,7 @@ async function openConnection(
     database: options.database,
     // Without TLS, MySQL 8's default login encrypts the password with the server's RSA key.
     allowPublicKeyRetrieval: true,
-    // Hermes does not support the `eval` with which mysql2 compiles its row parsers.
+    // mysql2 would otherwise compile a row parser from source text for each result.
     disableEval: true,
     // IGNORE_SPACE would make function names reserved words.
     flags: ['-LOCAL_FILES', '-IGNORE_SPACE'],

@@ -1,6 +1,7 @@
 import { Buffer } from 'buffer';
 import { Client, DatabaseError } from 'pg';
 import type { Duplex } from 'stream';
+import { AppError } from '../../utils/errors';
 import { CappedQuery } from './CappedQuery';
 import type { Driver } from './Driver';
 
@@ -28,13 +29,20 @@ function toPgSocket(stream: Duplex): Duplex {
   });
 }
 
+function requirePassword(password: string): string {
+  if (password === '') {
+    throw new AppError('databasePasswordRequired', 'password is empty');
+  }
+  return password;
+}
+
 export const postgresDriver: Driver = {
   async openSession(stream, options, openSecondStream) {
     const client = new Client({
       stream: () => toPgSocket(stream),
       user: options.username,
-      // With an empty string, pg would look for a password in the environment.
-      password: () => options.password,
+      // Called only if the server asks for one.
+      password: () => requirePassword(options.password),
       database: options.database || options.username,
       application_name: 'Paguro',
       ssl: false,
