@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import type { ConnectionLease } from '../services/connections/types';
 import { useConnectionLease } from './useConnectionLease';
 import { useConnectionStatus } from './useConnectionStatus';
@@ -21,17 +21,16 @@ export function useServerQuery<Data>({
   isFocused,
   intervalMs,
 }: Options<Data>) {
-  const { lifecycle } = useServices().platform;
   const lease = useConnectionLease(hostId);
   const isConnected = useConnectionStatus(hostId).state === 'connected';
-  const appState = useSyncExternalStore(
-    lifecycle.subscribe,
-    lifecycle.getState,
+  const isAppVisible = useStore(
+    useServices().lock.store,
+    state => state.isAppActive && !state.isLocked,
   );
   return useQuery({
     queryKey: [...key, hostId],
     queryFn: lease ? ({ signal }) => fetchData(lease, signal) : skipToken,
-    enabled: isFocused && appState === 'active' && isConnected,
+    enabled: isFocused && isAppVisible && isConnected,
     refetchInterval: intervalMs,
     gcTime: 0,
   });

@@ -1,3 +1,4 @@
+import { useIsFetching } from '@tanstack/react-query';
 import FolderGit from 'lucide-react-native/icons/folder-git-2';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,23 @@ interface Props {
   onOpenChange(rootDirectory: string, change: GitChange): void;
 }
 
+const STATUS_QUERY_KEY = 'gitStatus';
+
+/** A component of its own, so that the list is drawn again only when the status changes. */
+function RefreshButton({ onPress }: { onPress(): void }) {
+  const { t } = useTranslation();
+  const isFetching = useIsFetching({ queryKey: [STATUS_QUERY_KEY] }) > 0;
+  return (
+    <IconButton
+      icon={RotateCw}
+      iconSize={20}
+      label={t('git.refresh')}
+      disabled={isFetching}
+      onPress={onPress}
+    />
+  );
+}
+
 export function GitScreen({
   hostId,
   initialPath,
@@ -37,11 +55,11 @@ export function GitScreen({
   const pickDirectory = useDirectoryPicker(directory);
   const query = useServerQuery({
     hostId,
-    key: ['gitStatus', directory.path],
+    key: [STATUS_QUERY_KEY, directory.path],
     fetchData: (lease, signal) => fetchGitStatus(lease, directory.path, signal),
     isFocused,
   });
-  const { data: status, error, isFetching, refetch } = query;
+  const { data: status, error, refetch } = query;
 
   function renderContent() {
     if (hasErrorCode(error, 'gitNotRepository')) {
@@ -83,15 +101,7 @@ export function GitScreen({
       hostId={hostId}
       title={t('hosts.tools.git')}
       onBack={onBack}
-      actions={
-        <IconButton
-          icon={RotateCw}
-          iconSize={20}
-          label={t('git.refresh')}
-          disabled={isFetching}
-          onPress={() => refetch()}
-        />
-      }
+      actions={<RefreshButton onPress={() => refetch()} />}
     >
       <View style={styles.column}>
         <View style={styles.directory}>

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import type { GitChange, GitOperation } from '../../services/git/types';
+import { getBaseName, splitPath } from '../../utils/remotePath';
 import { IconButton, Row, useDialogs } from '../ui';
 
 interface Props {
@@ -28,6 +29,8 @@ export function ChangeRow({ change, onOpen, onRun }: Props) {
   const { t } = useTranslation();
   const { confirmAction } = useDialogs();
   const { area, kind, path, originalPath } = change;
+  const directory = splitPath(path).slice(0, -1).join('/');
+  const kindLabel = t(`git.kinds.${kind}`, { originalPath });
   const type = area === 'staged' ? 'unstage' : 'stage';
 
   async function toggleStaging() {
@@ -46,8 +49,9 @@ export function ChangeRow({ change, onOpen, onRun }: Props) {
   return (
     <Row
       {...APPEARANCES[kind]}
-      label={path}
-      description={t(`git.kinds.${kind}`, { originalPath })}
+      label={getBaseName(path)}
+      aria-label={path}
+      description={directory ? `${kindLabel} · ${directory}` : kindLabel}
       onPress={() => onOpen(change)}
       actions={
         <IconButton

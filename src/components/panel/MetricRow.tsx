@@ -31,17 +31,18 @@ export function MetricRow({
 }: MetricProps) {
   const { t } = useTranslation();
   return (
-    <View role="group" aria-label={label} style={styles.row}>
+    <View role="group" tabIndex={0} aria-label={label} style={styles.row}>
       <View style={styles.texts}>
-        <AppText
-          bold={!monospace}
-          monospace={monospace}
-          variant={monospace ? 'footnote' : 'body'}
-          numberOfLines={2}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
+        <View style={styles.label}>
+          <AppText
+            bold={!monospace}
+            monospace={monospace}
+            variant={monospace ? 'footnote' : 'body'}
+            numberOfLines={2}
+          >
+            {label}
+          </AppText>
+        </View>
         <AppText color={value === null ? 'secondary' : 'text'}>
           {value ?? t('panel.unavailable')}
         </AppText>

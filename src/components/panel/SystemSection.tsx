@@ -25,17 +25,19 @@ function UptimeRow({ seconds }: { seconds: number | null }) {
 }
 
 function LoadRow({ snapshot }: { snapshot: ServerSnapshot }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { loadAverages, cpuCount } = snapshot;
   const [latestLoad] = loadAverages;
   if (latestLoad === undefined) {
     return <MetricRow label={t('panel.load')} value={null} />;
   }
+  const formatLoad = (load: number) =>
+    load.toLocaleString(i18n.language, { minimumFractionDigits: 2 });
   const cpuLabel = cpuCount && t('panel.cpuCount', { count: cpuCount });
   return (
     <MetricRow
       label={t('panel.load')}
-      value={loadAverages.map(load => load.toFixed(2)).join(' · ')}
+      value={loadAverages.map(formatLoad).join(' · ')}
       fraction={cpuCount ? latestLoad / cpuCount : undefined}
       detail={[t('panel.loadPeriods'), cpuLabel].filter(Boolean).join(' · ')}
     />

@@ -41,8 +41,8 @@ function checkExit(
     throw new AppError('commandNotStarted', 'No header arrived', { detail });
   }
   const warning = FILE_ERROR.exec(detail)?.[1] ?? null;
-// Exit code 1 means that nothing matched.
-if (!warning && exitCode !== 0 && exitCode !== 1) {
+  // Exit code 1 means that nothing matched.
+  if (!warning && exitCode !== 0 && exitCode !== 1) {
     throw new AppError('searchFailed', `Exit code ${exitCode}`, { detail });
   }
   return warning;
