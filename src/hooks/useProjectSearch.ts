@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { createStandbyShell } from '../services/search/createStandbyShell';
 import { searchProject } from '../services/search/searchProject';
 import type { SearchRequest, SearchResult } from '../services/search/types';
 import { useConnectionLease } from './useConnectionLease';
@@ -15,6 +16,8 @@ export interface SearchState extends Omit<SearchResult, 'ending'> {
 export function useProjectSearch(hostId: string) {
   const { connections } = useServices();
   const lease = useConnectionLease(hostId);
+  const shell = useMemo(() => lease && createStandbyShell(lease), [lease]);
+  useEffect(() => shell?.closeChannel, [shell]);
   const [search, setSearch] = useState<SearchState | null>(null);
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -22,7 +25,7 @@ export function useProjectSearch(hostId: string) {
   const stopSearch = () => controllerRef.current?.abort();
 
   function startSearch(request: SearchRequest): void {
-    if (!lease) {
+    if (!shell) {
       return;
     }
     stopSearch();
@@ -42,11 +45,16 @@ export function useProjectSearch(hostId: string) {
       ending: null,
     });
     connections.retryConnection(hostId);
-    searchProject(lease, request, {
+    searchProject(shell, request, {
       signal: controller.signal,
       onProgress: updateSearch,
     }).then(updateSearch, error => updateSearch({ ending: 'failed', error }));
   }
 
-  return { search, startSearch, stopSearch };
+  return {
+    search,
+    prepareSearch: () => shell?.prepareChannel(),
+    startSearch,
+    stopSearch,
+  };
 }

@@ -18,7 +18,8 @@ interface Props {
 export function SearchScreen({ hostId, onBack, onOpenFile }: Props) {
   const { t } = useTranslation();
   const projectDirectory = useProjectDirectory(hostId);
-  const { search, startSearch, stopSearch } = useProjectSearch(hostId);
+  const { search, prepareSearch, startSearch, stopSearch } =
+    useProjectSearch(hostId);
   const [query, setQuery] = useState('');
   const [isCaseSensitive, setIsCaseSensitive] = useState(false);
   const [isRegex, setIsRegex] = useState(false);
@@ -42,7 +43,10 @@ export function SearchScreen({ hostId, onBack, onOpenFile }: Props) {
           keyboardType="ascii-capable"
           label={t('search.query')}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={text => {
+            setQuery(text);
+            prepareSearch();
+          }}
           onSubmitEditing={submitSearch}
         />
         <View style={styles.options}>

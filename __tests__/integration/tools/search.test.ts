@@ -1,3 +1,4 @@
+import { createStandbyShell } from '../../../src/services/search/createStandbyShell';
 import { searchProject } from '../../../src/services/search/searchProject';
 import { waitUntil } from '../../support/waitUntil';
 import { launchWithBusyBox, launchWithServer, ODD_NAMES } from './support';
@@ -107,6 +108,35 @@ test('a directory name stays text', async () => {
       matches: [{ path: 'a.txt' }],
     });
   }
+});
+
+describe('a channel opened ahead of the search', () => {
+  const query = `it's "$(año)" \\n`;
+  let app;
+  let shell;
+  const countSessions = () =>
+    app.server.readLog().split('Starting session').length - 1;
+
+  beforeEach(async () => {
+    app = await launchWithServer();
+    app.server.writeFile('work/a.txt', query);
+    await app.lease.waitUntilConnected();
+    shell = createStandbyShell(app.lease);
+    shell.prepareChannel();
+    await waitUntil(countSessions);
+  });
+
+  test('carries the search', async () => {
+    expect((await search({ lease: shell }, query)).matches).toHaveLength(1);
+    expect(countSessions()).toBe(1);
+  });
+
+  test('is replaced after a cut', async () => {
+    app.proxy.cut();
+    await waitUntil(() => app.lease.getStatus().state === 'reconnecting');
+    await app.restoreLink();
+    expect((await search({ lease: shell }, query)).matches).toHaveLength(1);
+  });
 });
 
 test('a missing directory is named', async () => {

@@ -49,7 +49,7 @@ function checkExit(
 }
 
 export async function searchProject(
-  lease: ConnectionLease,
+  shell: Pick<ConnectionLease, 'startCommand'>,
   request: SearchRequest,
   { signal, onProgress }: SearchOptions,
 ): Promise<SearchResult> {
@@ -84,7 +84,7 @@ export async function searchProject(
   }
 
   onAbort(signal, () => completion.resolve('cancelled'));
-  const pendingChannel = lease.startCommand(
+  const pendingChannel = shell.startCommand(
     buildSearchCommand({ ...request, query }),
     {
       onStdout: handleStdout,
