@@ -4,6 +4,7 @@ import {
   isPortFree,
   listenOnLoopback,
 } from '../../dev/servers/support/ports';
+import { getEditorScreen } from '../support/fileScreens';
 import { expect, test } from '../support/fixtures';
 import { getButton, getTextbox } from '../support/locators';
 import { addTunnel, openTool } from '../support/toolScreens';
@@ -43,8 +44,7 @@ test.describe('project search', () => {
     await getTextbox(page, 'Text to find').fill('Needle');
     await getButton(page, 'Search').tap();
     await getButton(page, 'long.txt:1500').tap();
-    const editor = page.getByTitle('Editor').contentFrame();
-    await expect(editor.getByText('the needle')).toBeInViewport();
+    await expect(getEditorScreen(page).activeLine).toHaveText('the needle');
   });
 
   test('stops at the limit with a note', async ({ page }) => {
