@@ -103,7 +103,8 @@ test('finds text 10,000 lines back, newest first', async ({
   await terminal.tapButton('Terminal options');
   await terminal.tapButton('Find');
 
-  await page.getByRole('textbox', { name: 'Find in terminal' }).fill('needle');
+  await expect(page.getByRole('textbox', { name: 'Find in terminal' })).toBeFocused();
+  await page.keyboard.type('needle');
   await expect(page.getByText('2 of 2')).toBeVisible();
   await terminal.tapButton('Previous match');
 

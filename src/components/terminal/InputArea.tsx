@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme';
@@ -37,7 +37,15 @@ export function InputArea({
   const [draft, setDraft] = useState('');
   const [submittedText, setSubmittedText] = useState('');
   const showKeys = () => onChangeMode('keys');
-  useBackButton(showKeys, isVisible && mode !== 'keys');
+  const hasTextField = mode !== 'keys';
+  useBackButton(showKeys, isVisible && hasTextField);
+
+  // A hidden tab stays mounted, so its field would keep the keyboard.
+  useEffect(() => {
+    if (hasTextField && !isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [hasTextField, isVisible]);
 
   function pasteClipboard(): void {
     clipboard

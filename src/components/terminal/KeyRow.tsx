@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { ModifierName, ModifierState } from '../../terminal/pageProtocol';
-import { MIN_TOUCH_SIZE } from '../../theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { IconButton } from '../ui';
 import { KeyCap } from './KeyCap';
 import { ModifierKey } from './ModifierKey';
@@ -85,6 +85,7 @@ export function KeyRow({
           horizontal
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
+ contentContainerStyle={styles.strip}
         >
           {SYMBOL_KEYS.map(key => (
             <KeyCap key={key} label={key} {...bindKey(key)} />
@@ -134,6 +135,8 @@ export function KeyRow({
 const styles = StyleSheet.create({
   rows: { flexDirection: 'row', flexWrap: 'wrap', padding: 2 },
   fixedKeys: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%' },
+  // The gap cuts a key at the edge of a 360-point screen, which shows that the strip scrolls.
+  strip: { gap: spacing.xs },
   moreKeys: {
     flexDirection: 'row',
     flexGrow: 10,

@@ -23,9 +23,12 @@ export function usePageFocus(
   }, [viewState.isFocused]);
 
   useEffect(() => {
-    if (canFocus && isInputTarget && !isHiddenByUserRef.current) {
-      focusPage();
+    if (!canFocus || !isInputTarget || isHiddenByUserRef.current) {
+      return;
     }
+    // A menu closes before its action runs, and that action may open a field or another sheet.
+    const timer = setTimeout(focusPage, 0);
+    return () => clearTimeout(timer);
   }, [canFocus, isInputTarget, focusPage]);
 
   // Keys must not reach a shell that the user cannot see.
