@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getButton } from '../support/locators';
 import { expect, test } from '../support/terminalFixtures';
 import { getCenter } from '../support/touchScreen';
 
@@ -6,8 +7,6 @@ const readClipboard = (page: Page) =>
   page.evaluate(() => navigator.clipboard.readText());
 const writeClipboard = (page: Page, text: string) =>
   page.evaluate(value => navigator.clipboard.writeText(value), text);
-const getCopyButton = (page: Page) =>
-  page.getByRole('button', { name: 'Copy' });
 
 test.describe('copy', () => {
   test('takes a wrapped 400-character line as one line', async ({
@@ -23,13 +22,13 @@ test.describe('copy', () => {
     const lastRowIndex = (await terminal.readScreen()).split('\n').length - 2;
 
     await touch.press(await terminal.getCellCenter(0, 1));
-    await expect(getCopyButton(page)).toBeVisible();
+    await expect(getButton(page, 'Copy')).toBeVisible();
     await touch.moveTo({
       ...(await terminal.getCellCenter(lastRowIndex, 0)),
       x: 355,
     });
     await touch.release();
-    await getCopyButton(page).tap();
+    await getButton(page, 'Copy').tap();
 
     await expect.poll(() => readClipboard(page)).toBe(line);
   });
@@ -42,7 +41,7 @@ test.describe('copy', () => {
     await terminal.runCommand(`clear; printf '%s\\n' aaaa bbbb cccc dddd eeee`);
     await terminal.waitForText(/^aaaa[^]*\$$/);
     await touch.press(await terminal.getCellCenter(2, 1));
-    await expect(getCopyButton(page)).toBeVisible();
+    await expect(getButton(page, 'Copy')).toBeVisible();
     await touch.release();
 
     const { height } = await terminal.rows.first().boundingBox();
@@ -57,7 +56,7 @@ test.describe('copy', () => {
       await touch.moveTo({ x, y: y + distance });
       await touch.release();
     }
-    await getCopyButton(page).tap();
+    await getButton(page, 'Copy').tap();
 
     await expect.poll(() => readClipboard(page)).toBe('bbbb\ncccc\ndddd');
   });

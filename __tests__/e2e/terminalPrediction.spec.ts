@@ -37,9 +37,7 @@ test('shows a key before its echo once an earlier key was echoed', async ({
 });
 
 test('removes a guess that is never echoed', async ({ terminal }) => {
-  await terminal.runCommand(
-    `clear; read -n1 -p 'key: '; stty -echo; : > ~/silent; read`,
-  );
+  await terminal.runCommand(`clear; read -n1 -p 'key: '; read -s`);
   await terminal.waitForText(/^key:$/);
   await terminal.typeText('a');
   await terminal.waitForText('key: a');
@@ -50,11 +48,15 @@ test('removes a guess that is never echoed', async ({ terminal }) => {
 });
 
 for (const { name, command, prompt } of [
-  { name: 'at a silent prompt', command: `read -sp 'pin: '`, prompt: /pin:$/ },
+  {
+    name: 'at a silent prompt',
+    command: `read -sp 'pin: '`,
+    prompt: /^pin:$/m,
+  },
   {
     name: 'at a prompt that prints *',
-    command: `printf 'pin: '; while read -sn1 c && [ "$c" ]; do printf '*'; done`,
-    prompt: /pin:$/,
+    command: `stty -echo; printf 'pin: '; while read -n1 c && [ "$c" ]; do printf '*'; done`,
+    prompt: /^pin:$/m,
   },
   { name: 'ahead of read -s', command: 'sleep 0.4; read -s', prompt: '' },
 ]) {

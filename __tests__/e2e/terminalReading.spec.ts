@@ -1,3 +1,4 @@
+import { getButton, getTextbox } from '../support/locators';
 import { expect, test } from '../support/terminalFixtures';
 import { openTerminal, type TerminalScreen } from '../support/terminalScreen';
 
@@ -31,9 +32,7 @@ test.describe('swipe', () => {
 
     await terminal.tapButton('Jump to the end');
     await terminal.waitForPrompt();
-    await expect(
-      page.getByRole('button', { name: 'Jump to the end' }),
-    ).toBeHidden();
+    await expect(getButton(page, 'Jump to the end')).toBeHidden();
   });
 
   test('goes on after a fling', async ({ terminal, touch }) => {
@@ -103,7 +102,7 @@ test('finds text 10,000 lines back, newest first', async ({
   await terminal.tapButton('Terminal options');
   await terminal.tapButton('Find');
 
-  await expect(page.getByRole('textbox', { name: 'Find in terminal' })).toBeFocused();
+  await expect(getTextbox(page, 'Find in terminal')).toBeFocused();
   await page.keyboard.type('needle');
   await expect(page.getByText('2 of 2')).toBeVisible();
   await terminal.tapButton('Previous match');

@@ -1,3 +1,4 @@
+import { getButton, getTextbox } from '../support/locators';
 import { expect, test } from '../support/terminalFixtures';
 import { getCenter } from '../support/touchScreen';
 
@@ -51,7 +52,7 @@ test.describe('key row', () => {
   });
 
   test('applies Alt to one key', async ({ page, terminal, sshServer }) => {
-    const alt = page.getByRole('button', { name: 'Alt' });
+    const alt = getButton(page, 'Alt');
     const readInput = await terminal.recordInput(sshServer);
     await alt.tap();
     await expect(alt).toHaveAttribute('aria-pressed', 'true');
@@ -66,7 +67,7 @@ test.describe('key row', () => {
     touch,
     sshServer,
   }) => {
-    const ctrl = page.getByRole('button', { name: 'Ctrl' });
+    const ctrl = getButton(page, 'Ctrl');
     const readInput = await terminal.recordInput(sshServer);
     await touch.press(await getCenter(ctrl));
     await expect(ctrl).toHaveAttribute('aria-pressed', 'true');
@@ -80,9 +81,7 @@ test.describe('key row', () => {
 
   test('repeats a held arrow', async ({ page, terminal, touch, sshServer }) => {
     const readInput = await terminal.recordInput(sshServer);
-    await touch.press(
-      await getCenter(page.getByRole('button', { name: 'Left arrow' })),
-    );
+    await touch.press(await getCenter(getButton(page, 'Left arrow')));
     await expect.poll(readInput).toMatch(/^(\x1b\[D){5,}$/);
     await touch.release();
     await terminal.typeText('released');
@@ -226,7 +225,7 @@ test.describe('compose box', () => {
     terminal,
   }) => {
     await terminal.tapButton('Compose');
-    await page.getByRole('textbox', { name: 'Command' }).fill('echo “a  b” —c');
+    await getTextbox(page, 'Command').fill('echo “a  b” —c');
     await terminal.tapButton('Run');
     await terminal.waitForText(/^a {2}b --c$/m);
   });
@@ -238,14 +237,14 @@ test.describe('compose box', () => {
   }) => {
     const readInput = await terminal.recordInput(sshServer);
     await terminal.tapButton('Compose');
-    await page.getByRole('textbox', { name: 'Command' }).fill('git comm');
+    await getTextbox(page, 'Command').fill('git comm');
     await terminal.tapButton('Insert without running');
     await terminal.typeText('it');
     await expect.poll(readInput).toBe('git commit');
   });
 
   test('keeps its draft while closed', async ({ page, terminal }) => {
-    const field = page.getByRole('textbox', { name: 'Command' });
+    const field = getTextbox(page, 'Command');
     await terminal.tapButton('Compose');
     await field.fill('a long command');
     await terminal.tapButton('Close compose box');
@@ -254,7 +253,7 @@ test.describe('compose box', () => {
   });
 
   test('restores the last command', async ({ page, terminal }) => {
-    const field = page.getByRole('textbox', { name: 'Command' });
+    const field = getTextbox(page, 'Command');
     await terminal.tapButton('Compose');
     await field.fill('true');
     await terminal.tapButton('Run');

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { SshServer } from '../../dev/servers/sshServer';
+import { getButton, getHostCard } from './locators';
 
 export type TerminalScreen = ReturnType<typeof getTerminalScreen>;
 
@@ -37,8 +38,7 @@ export function getTerminalScreen(page: Page) {
     waitForText,
     /** Waits for the last row to be an empty prompt. */
     waitForPrompt: () => waitForText(/\$$/),
-    tapButton: (name: string) =>
-      page.getByRole('button', { name, exact: true }).tap(),
+    tapButton: (name: string) => getButton(page, name).tap(),
 
     /** Needs a visible cursor, whose width is that of a cell. */
     async getCellCenter(rowIndex: number, columnIndex: number) {
@@ -66,10 +66,7 @@ export function getTerminalScreen(page: Page) {
 
 /** Taps Terminal on a host card and waits for the prompt. */
 export async function openTerminal(page: Page, hostName = 'Practice') {
-  await page
-    .getByRole('group', { name: hostName, exact: true })
-    .getByRole('button', { name: 'Terminal' })
-    .tap();
+  await getButton(getHostCard(page, hostName), 'Terminal').tap();
   const terminal = getTerminalScreen(page);
   await terminal.waitForPrompt();
   return terminal;

@@ -3,25 +3,21 @@ import type { Terminal } from '@xterm/xterm';
 import type { PageAppearance } from '../../src/terminal/pageProtocol';
 import { postViewState } from './pageEvents';
 
+/** A new query scans the whole scrollback, which takes longer than a key press. */
+const QUERY_DEBOUNCE_MS = 200;
+
 export function createFinder(terminal: Terminal) {
   const addon = new SearchAddon();
   terminal.loadAddon(addon);
   let colors = { accentColor: '', matchColor: '' };
-  let isActive = false;
+  let currentQuery = '';
+  let debounceTimer: number | undefined;
 
   addon.onDidChangeResults(({ resultIndex, resultCount }) =>
     postViewState({ findResult: { index: resultIndex, count: resultCount } }),
   );
 
-  /** An empty `query` ends the search. */
-  function findText(query: string, direction: 'older' | 'newer'): void {
-    isActive = query !== '';
-    if (!isActive) {
-      addon.clearDecorations();
-      terminal.clearSelection();
-      postViewState({ findResult: null });
-      return;
-    }
+  function selectMatch(direction: 'older' | 'newer'): void {
     const decorations = {
       matchBackground: colors.matchColor,
       matchOverviewRuler: colors.matchColor,
@@ -29,15 +25,39 @@ export function createFinder(terminal: Terminal) {
       activeMatchColorOverviewRuler: colors.accentColor,
     };
     if (direction === 'older') {
-      addon.findPrevious(query, { decorations });
+      addon.findPrevious(currentQuery, { decorations });
     } else {
-      addon.findNext(query, { decorations });
+      addon.findNext(currentQuery, { decorations });
+    }
+  }
+
+  function endSearch(): void {
+    clearTimeout(debounceTimer);
+    currentQuery = '';
+    addon.clearDecorations();
+    terminal.clearSelection();
+    postViewState({ findResult: null });
+  }
+
+  function findText(query: string, direction: 'older' | 'newer'): void {
+    clearTimeout(debounceTimer);
+    if (query === '') {
+      endSearch();
+    } else if (query === currentQuery) {
+      selectMatch(direction);
+    } else {
+      currentQuery = query;
+      debounceTimer = setTimeout(
+        () => selectMatch(direction),
+        QUERY_DEBOUNCE_MS,
+      );
     }
   }
 
   return {
     findText,
-    isActive: () => isActive,
+    endSearch,
+    isActive: () => currentQuery !== '',
     applyAppearance(appearance: PageAppearance): void {
       colors = appearance;
     },

@@ -108,7 +108,7 @@ attachGestures({
   scroller,
   selection,
   onTap: handleTap,
-  onLongPress: () => finder.findText('', 'older'),
+  onLongPress: finder.endSearch,
 });
 listenToApp(handleCommand);
 postEvent({ type: 'loaded' });

@@ -13,6 +13,7 @@ body {
 .terminal-container {
   position: fixed;
   inset: 4px 0 2px 5px;
+  clip-path: inset(0 0 0 -5px);
 }
 
 .xterm .xterm-viewport {

@@ -74,6 +74,14 @@ test('is suspended by output that is not an echo', () => {
   expect(predictor.getPrediction()).toEqual(NOTHING);
 });
 
+test('keeps shown keys through a repaint, and shows no new one', () => {
+  const { predictor, typeKeys, receiveLine } = createConfirmedFixture();
+  typeKeys('a');
+  receiveLine('$ l', 5);
+  typeKeys('b');
+  expect(predictor.getPrediction().text).toBe('a');
+});
+
 test('removes a guess that the server contradicts', () => {
   const { predictor, typeKeys, receiveLine } = createConfirmedFixture();
   typeKeys('ab');

@@ -85,7 +85,7 @@ export class EchoPredictor {
     });
   }
 
-  /** Call after each batch of output is parsed. */
+  /** Call after each batch is parsed. A repaint of the same line hides nothing, but no new key is shown. */
   handleOutput(now: number): void {
     this.isConfirmed = false;
     if (this.pendingKeys.length === 0) {
@@ -97,11 +97,11 @@ export class EchoPredictor {
     const echoedKeys = this.takeEchoedKeys(line.text);
     if (echoedKeys) {
       this.handleEcho(echoedKeys, line, now);
-    } else {
+    } else if (line.text !== this.baseText) {
       this.suspend();
       this.inputStartIndex = null;
       for (const key of this.pendingKeys) {
-        key.isStale ||= line.text !== this.baseText;
+        key.isStale = true;
       }
     }
     this.baseText = line.text;

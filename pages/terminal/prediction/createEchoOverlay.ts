@@ -15,6 +15,7 @@ export function createEchoOverlay(terminal: Terminal, grid: Grid) {
       return;
     }
     overlay.replaceChildren();
+    grid.element.style.transform = '';
     if (isEmpty) {
       return;
     }
@@ -44,6 +45,13 @@ export function createEchoOverlay(terminal: Terminal, grid: Grid) {
     [...(readTextAfterCursor(terminal) + blanks)].forEach((character, index) =>
       drawCell(endOffset + index, index === 0 ? 'cursor' : 'moved', character),
     );
+
+    // Text that wraps past the last row lifts the screen, as its echo will.
+    const overflowRowCount =
+      Math.floor((endOffset - 1) / terminal.cols) + 1 - terminal.rows;
+    if (overflowRowCount > 0 && viewportY === baseY) {
+      grid.element.style.transform = `translateY(${-overflowRowCount * height}px)`;
+    }
 
     if (preeditText) {
       const preedit = drawCell(endOffset, 'preedit', preeditText);

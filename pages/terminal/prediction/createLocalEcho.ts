@@ -36,6 +36,8 @@ export function createLocalEcho(terminal: Terminal, grid: Grid) {
   }
 
   terminal.onResize(suspendPrediction);
+  // The overlay follows the cursor when the user scrolls.
+  terminal.onRender(updateOverlay);
 
   return {
     handleInput,

@@ -85,7 +85,7 @@ export function KeyRow({
           horizontal
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
- contentContainerStyle={styles.strip}
+          contentContainerStyle={styles.strip}
         >
           {SYMBOL_KEYS.map(key => (
             <KeyCap key={key} label={key} {...bindKey(key)} />
