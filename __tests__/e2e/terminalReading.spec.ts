@@ -191,6 +191,13 @@ test.describe('resize', () => {
   });
 });
 
+test('lists its rows for a screen reader', async ({ app }) => {
+  await app.controls.setScreenReaderEnabled(true);
+  const terminal = await openTerminal(app.page);
+  await terminal.runCommand('echo answer=$((6*7))');
+  await expect(terminal.frame.getByRole('list')).toContainText('answer=42');
+});
+
 test('edits a file in vim', async ({ terminal, sshServer }) => {
   await terminal.runCommand('vim -u NONE -N ~/note; echo EXIT""ED');
   await terminal.waitForText(/^~$/m);

@@ -68,6 +68,32 @@ test('restarts an ended shell under a divider', async ({ page, terminal }) => {
   await terminal.waitForText(/exit 3[^]*── New shell[^]*\$$/);
 });
 
+test('never sends keys meant for a lost vim to the next shell', async ({
+  page,
+  openApp,
+  sshServer,
+  startProxy,
+}) => {
+  const proxy = await startProxy({ targetPort: sshServer.port });
+  const app = await openApp({
+    hosts: [{ server: sshServer, port: proxy.port }],
+  });
+  const terminal = await openTerminal(page);
+  await terminal.runCommand('echo EAR""LIER; vim -u NONE');
+  await terminal.waitForText(/^~$/m);
+
+  proxy.cut();
+  await expect(page.getByText('Keys are not being sent')).toBeVisible();
+  await terminal.runCommand('dropped');
+  await proxy.restore();
+  await app.controls.setNetworkConnected(true);
+
+  await terminal.waitForText(/EARLIER\n── New shell[^]*\$$/);
+  await terminal.typeText('next');
+  await terminal.waitForText(/\$ next$/);
+  expect(await terminal.readScreen()).not.toContain('dropped');
+});
+
 test('returns to Hosts when the last tab is closed', async ({
   page,
   terminal,

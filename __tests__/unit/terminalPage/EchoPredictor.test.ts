@@ -61,6 +61,15 @@ test('shows nothing on a fast link', () => {
   expect(predictor.getPrediction()).toEqual(NOTHING);
 });
 
+test('starts with the first slow echo on a link that was fast', () => {
+  const { predictor, typeKeys, receiveLine } = createFixture();
+  typeKeys('abcd');
+  receiveLine('$ a', 1);
+  receiveLine('$ ab', 1);
+  receiveLine('$ abc', 400);
+  expect(predictor.getPrediction().text).toBe('d');
+});
+
 test.each(['\r', '\t', '\x03', '\x1b'])('shows no key after %j', key => {
   const { predictor, typeKeys } = createConfirmedFixture();
   typeKeys(`${key}secret`);

@@ -145,7 +145,7 @@ export function attachInputField({
   });
 
   // xterm.js empties the field on blur, and fills it with the text that a mouse selects or right-clicks.
-  window.addEventListener('mouseup', resetField);
+  window.addEventListener('mouseup', event => event.isTrusted && resetField());
   window.addEventListener('contextmenu', resetField);
   for (const type of ['focus', 'blur']) {
     field.addEventListener(type, () => {

@@ -198,10 +198,12 @@ export class EchoPredictor {
     }
   }
 
-  /** The median, so that one stall does not keep later wrong guesses on screen. */
+  /** Rises with the first slow echo, and forgets a single stall at the next echo. */
   private getRoundTrip(): number {
     const samples = [...this.roundTripSamples].sort((a, b) => a - b);
-    return samples[Math.floor(samples.length / 2)] ?? DEFAULT_ROUND_TRIP_MS;
+    const median =
+      samples[Math.floor(samples.length / 2)] ?? DEFAULT_ROUND_TRIP_MS;
+    return Math.max(median, ...this.roundTripSamples.slice(-1));
   }
 
   private getEchoTimeout(): number {

@@ -1,14 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Power from 'lucide-react-native/icons/power';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { translateError } from '../../i18n/translateError';
 import type { TerminalTab } from '../../terminal/types';
-import { Banner, useDialogs } from '../ui';
+import { spacing, useTheme } from '../../theme';
+import { Banner, Button, useDialogs } from '../ui';
 
 /** Says why the tab takes no input, or else shows its notice. The scrollback stays readable. */
 export function TabBanner({ tab }: { tab: TerminalTab }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { terminal } = useServices();
   const { showError } = useDialogs();
   const { id, status, notice } = tab;
@@ -47,6 +50,7 @@ export function TabBanner({ tab }: { tab: TerminalTab }) {
     case 'ended':
       return (
         <Banner
+          tone="warning"
           icon={Power}
           message={
             status.exitCode
@@ -63,19 +67,29 @@ export function TabBanner({ tab }: { tab: TerminalTab }) {
       );
   }
 
+  if (!notice) {
+    return null;
+  }
   const isOffer = notice === 'offerKeepRunning';
-  const acceptOffer = {
-    label: t('shells.keepRunning'),
-    onPress: () => terminal.acceptKeepRunning(id).catch(showError),
-  };
   return (
-    notice && (
+    <View style={{ backgroundColor: colors.accentTint }}>
       <Banner
         tone={isOffer ? 'accent' : 'warning'}
         message={t(`shells.notices.${notice}`)}
-        action={isOffer ? acceptOffer : undefined}
         onDismiss={() => terminal.dismissNotice(id)}
       />
-    )
+      {isOffer && (
+        <Button
+          compact
+          label={t('shells.keepRunning')}
+          onPress={() => terminal.acceptKeepRunning(id).catch(showError)}
+          style={styles.offerButton}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  offerButton: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

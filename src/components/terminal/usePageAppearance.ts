@@ -1,13 +1,28 @@
 import { colord } from 'colord';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
 import type { PageAppearance } from '../../terminal/pageProtocol';
 import { MONOSPACE_FONT, useTheme } from '../../theme';
+
+/** Read again on each return to the app, since it is switched on in the system's settings. */
+function useIsScreenReaderEnabled(): boolean {
+  const { device, lifecycle } = useServices().platform;
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    function readSetting(): void {
+      void device.isScreenReaderEnabled?.().then(setIsEnabled);
+    }
+    readSetting();
+    return lifecycle.subscribe(readSetting);
+  }, [device, lifecycle]);
+  return isEnabled;
+}
 
 export function usePageAppearance(fontSize: number): PageAppearance {
   const { t } = useTranslation();
   const { ansi, code, colors, scheme } = useTheme();
-  const isScreenReaderEnabled = false;
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   return useMemo(
     () => ({

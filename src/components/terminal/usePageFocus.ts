@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
+import { useServices } from '../../hooks/useServices';
 import { useOverlayStore } from '../ui/overlay/overlayStore';
 import type { TerminalPageControls } from './useTerminalPage';
 
@@ -13,8 +14,9 @@ export function usePageFocus(
   isInputTarget: boolean,
 ): () => void {
   const hasSheet = useStore(useOverlayStore(), state => state.sheets.size > 0);
+  const isLocked = useStore(useServices().lock.store, state => state.isLocked);
   const isHiddenByUserRef = useRef(false);
-  const canFocus = isLoaded && isVisible && !hasSheet;
+  const canFocus = isLoaded && isVisible && !hasSheet && !isLocked;
 
   useEffect(() => {
     if (viewState.isFocused) {

@@ -9,7 +9,7 @@ export const terminal: typeof en.terminal = {
     close: 'Cerrar pestaña',
     closeTitle: '¿Cerrar {{name}}?',
     closeMessage:
-      'Se terminarán el shell y los programas que se ejecutan en él.',
+      'Se terminarán la shell y los programas que se ejecutan en ella.',
     newOutput: 'Salida nueva',
   },
   states: {
