@@ -6,7 +6,7 @@ import type { TerminalTab } from '../../terminal/types';
 import { TabButton } from './TabButton';
 
 /** Leaves the previous tab in view. */
-const SCROLL_MARGIN = 72;
+const SCROLL_MARGIN = 60;
 
 interface Props {
   tabs: TerminalTab[];
