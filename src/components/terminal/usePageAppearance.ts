@@ -11,7 +11,7 @@ function useIsScreenReaderEnabled(): boolean {
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => {
     function readSetting(): void {
-      void device.isScreenReaderEnabled?.().then(setIsEnabled);
+      void device.isScreenReaderEnabled().then(setIsEnabled);
     }
     readSetting();
     return lifecycle.subscribe(readSetting);
