@@ -33,7 +33,7 @@ export function findFreeTabNumber(hostTabs: TerminalTab[]): number {
 
 function getSessionState(tab: TerminalTab): OpenSession['state'] {
   const { state } = tab.status;
-  if (state === 'detached' || state === 'ended') {
+  if (state === 'ended') {
     return 'closed';
   }
   return state === 'connected' && tab.hasNewOutput ? 'unread' : state;

@@ -21,6 +21,7 @@ export const STATE_TONES: Record<SessionState, Tone> = {
   connected: 'success',
   reconnecting: 'warning',
   failed: 'danger',
+  detached: 'neutral',
   working: 'success',
   needsInput: 'warning',
   unread: 'accent',

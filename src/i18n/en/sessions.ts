@@ -31,6 +31,7 @@ export const sessions = {
     connected: 'Connected',
     reconnecting: 'Reconnecting',
     failed: 'Failed',
+    detached: 'Running on the server',
     working: 'Working',
     needsInput: 'Needs you',
     unread: 'Finished, unread',

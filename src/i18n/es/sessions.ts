@@ -34,6 +34,7 @@ export const sessions: typeof en.sessions = {
     connected: 'Conectado',
     reconnecting: 'Reconectando',
     failed: 'Error',
+    detached: 'Activo en el servidor',
     working: 'Trabajando',
     needsInput: 'Te necesita',
     unread: 'Terminado, sin leer',

@@ -3,7 +3,12 @@ import type { ConnectionState } from '../connections/types';
 
 export type SessionKind = 'terminal' | 'files' | 'editor' | 'tunnel' | 'agent';
 export type SessionState =
-  ConnectionState | 'working' | 'needsInput' | 'unread' | 'unsaved';
+  | ConnectionState
+  | 'detached'
+  | 'working'
+  | 'needsInput'
+  | 'unread'
+  | 'unsaved';
 
 /** A row of Open sessions. */
 export interface OpenSession {
