@@ -69,6 +69,7 @@ test.each([
     "error: unexpected argument '--ignore-rules' found",
     'cliOutdated',
   ],
+  ['agentB', 'Error: thread 1 already has an active writer', 'sessionBusy'],
   ['agentB', 'Error loading config.toml: línea 3', 'cliFailed'],
 ])('%s exiting with "%s" is explained as %s', (agent, stderr, reason) => {
   const items = readRun(agent, [], {

@@ -6,7 +6,7 @@ import type { ChatState } from '../types';
 import type { ChatContext } from './ChatContext';
 import { ChatImages } from './ChatImages';
 import { computeActivity, computeChatState } from './chatState';
-import type { LoadedChatContext } from './deliverInstruction';
+import type { LoadedChatContext } from './LoadedChatContext';
 import { Outbox } from './Outbox';
 import { ServerLink } from './ServerLink';
 

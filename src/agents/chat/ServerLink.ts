@@ -9,10 +9,8 @@ import {
   beginRun,
   interruptRun,
 } from '../transcript/applyLogLine';
-import {
-  deliverInstruction,
-  type LoadedChatContext,
-} from './deliverInstruction';
+import { deliverInstruction } from './deliverInstruction';
+import type { LoadedChatContext } from './LoadedChatContext';
 import type { QueueEntry } from './Outbox';
 
 /** After the lock was busy or a channel ended, so that neither can become a tight loop. */

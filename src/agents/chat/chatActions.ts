@@ -3,7 +3,7 @@ import { AppError } from '../../utils/errors';
 import { AGENTS } from '../agents';
 import type { RequestAnswer } from '../types';
 import { createImageLimitError, MAX_IMAGE_COUNT } from './ChatImages';
-import type { LoadedChatContext } from './deliverInstruction';
+import type { LoadedChatContext } from './LoadedChatContext';
 import { EMPTY_DRAFT, mergeDrafts, type Draft } from './Outbox';
 
 /** About 50,000 tokens. A longer text belongs in a file that the agent can read in parts. */

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { ChatActivity } from '../memory/records';
 import type { AgentTask } from '../transcript/items';
 import type { ChatState } from '../types';
-import type { LoadedChatContext } from './deliverInstruction';
+import type { LoadedChatContext } from './LoadedChatContext';
 import { EMPTY_DRAFT } from './Outbox';
 
 type Sources = Pick<LoadedChatContext, 'transcript' | 'outbox'>;

@@ -12,7 +12,7 @@ import {
 } from './chatActions';
 import type { ChatContext } from './ChatContext';
 import { INITIAL_CHAT_STATE } from './chatState';
-import type { LoadedChatContext } from './deliverInstruction';
+import type { LoadedChatContext } from './LoadedChatContext';
 import { LoadedChat } from './LoadedChat';
 
 export type ChatHandle = ReturnType<typeof createChat>;

@@ -6,16 +6,8 @@ import { getRemoteImagePath } from '../runs/remotePaths';
 import { createProjectMissingError } from '../runs/runServerScript';
 import { startRun } from '../runs/startRun';
 import { createNotReadyError } from '../setup/createAgentSetup';
-import type { Transcript } from '../transcript/Transcript';
-import type { ChatContext } from './ChatContext';
-import type { ChatImages } from './ChatImages';
-import type { Outbox, QueueEntry } from './Outbox';
-
-export interface LoadedChatContext extends ChatContext {
-  transcript: Transcript;
-  outbox: Outbox;
-  images: ChatImages;
-}
+import type { LoadedChatContext } from './LoadedChatContext';
+import type { QueueEntry } from './Outbox';
 
 /** Uploads an instruction's images and starts its run. Safe to repeat after any failure. */
 export async function deliverInstruction(

@@ -93,6 +93,9 @@ function explainExit(stderr: string): RunFailure {
   if (detail.includes('no rollout found')) {
     return { reason: 'sessionGone', detail };
   }
+  if (detail.includes('already has an active writer')) {
+    return { reason: 'sessionBusy', detail };
+  }
   const isOutdated = detail.includes('unexpected argument');
   return { reason: isOutdated ? 'cliOutdated' : 'cliFailed', detail };
 }

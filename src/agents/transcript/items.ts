@@ -47,6 +47,7 @@ export const failureSchema = z.object({
   reason: z.enum([
     'providerError',
     'sessionGone',
+    'sessionBusy',
     'sandboxUnavailable',
     'cliOutdated',
     'cliFailed',

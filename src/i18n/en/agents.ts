@@ -4,6 +4,8 @@ export const agents = {
       'The provider did not complete the request. It was not retried.',
     sessionGone:
       'This session is gone from the server or can no longer be resumed. Your history is kept, and you can go on in a new session.',
+    sessionBusy:
+      'This session is open in a terminal. Quit the agent there, then send your message again.',
     sandboxUnavailable:
       'Codex’s sandbox cannot start on this server, so nothing was run. Install bubblewrap and allow unprivileged user namespaces, or use Claude Code.',
     cliOutdated:

@@ -6,6 +6,8 @@ export const agents: typeof en.agents = {
       'El proveedor no completó la solicitud. No se ha reintentado.',
     sessionGone:
       'Esta sesión ya no está en el servidor o no se puede reanudar. Tu historial se conserva y puedes seguir en una sesión nueva.',
+    sessionBusy:
+      'Esta sesión está abierta en un terminal. Cierra allí el agente y vuelve a enviar tu mensaje.',
     sandboxUnavailable:
       'El entorno aislado de Codex no arranca en este servidor, así que no se ejecutó nada. Instala bubblewrap y permite los espacios de nombres de usuario sin privilegios, o usa Claude Code.',
     cliOutdated:
