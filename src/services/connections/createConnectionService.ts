@@ -147,10 +147,8 @@ export async function createConnectionService({
     if (!request.signal.aborted && request.isInteractive()) {
       unsavedAnswers.set(hostId, credentials.getUnsavedAnswers());
       // A full disk on the device must not lock the user out. An unsaved answer is asked for again.
-      await Promise.allSettled([
-        credentials.saveAcceptedAnswers(),
-        hosts.markHostUsed(hostId),
-      ]);
+      hosts.markHostUsed(hostId).catch(() => {});
+      await credentials.saveAcceptedAnswers().catch(() => {});
     }
     return login;
   }
