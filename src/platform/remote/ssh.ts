@@ -54,6 +54,7 @@ export interface ChannelExit {
   connectionLost: boolean;
 }
 
+/** If an output callback returns a promise, as it does over RPC, the next chunk waits for it. */
 export interface ChannelListener {
   onStdout(chunk: Uint8Array): void;
   onStderr(chunk: Uint8Array): void;

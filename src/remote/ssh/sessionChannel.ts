@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import { Writable } from 'stream';
+import { Writable, type Readable } from 'stream';
 import type { ClientChannel } from 'ssh2';
 import type {
   Channel,
@@ -9,6 +9,9 @@ import type {
 import type { Unsubscribe } from '../../utils/emitter';
 import type { ChannelWriter } from './createChannelWriter';
 import type { Lifetime } from './Lifetime';
+
+/** Bounds the time for which one channel's listener keeps the others waiting. */
+const MAX_CHUNK_BYTES = 256 * 1024;
 
 /** Adapts an ssh2 shell or exec channel. Writes to a closed channel are dropped: `onClose` reports it. */
 export function createSessionChannel(
@@ -29,6 +32,8 @@ export function createSessionChannel(
   const pendingWrites = new Set<() => void>();
   let exit: ChannelExit | null = null;
   let isClosed = false;
+  let isPaused = false;
+  let isDelivering = false;
   let unsubscribe: Unsubscribe | undefined;
 
   function finishChannel(connectionLost: boolean): void {
@@ -41,25 +46,51 @@ export function createSessionChannel(
     listener.onClose(exit ?? { exitCode: null, signal: null, connectionLost });
   }
 
-  const createDataHandler =
-    (event: 'onStdout' | 'onStderr') => (chunk: Buffer) => {
-      if (!isClosed) {
-        listener[event](
-          new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.length),
-        );
-      }
-    };
+  /** Joins buffered packets, of which a PTY can produce one per line. */
+  function deliverChunk(output: Readable): void {
+    const chunk: Buffer | null = output.read(
+      Math.min(output.readableLength, MAX_CHUNK_BYTES),
+    );
+    if (chunk && !isClosed) {
+      return listener[output === stream ? 'onStdout' : 'onStderr'](
+        new Uint8Array(chunk.buffer, chunk.byteOffset, chunk.length),
+      );
+    }
+  }
 
-  stream.on('data', createDataHandler('onStdout'));
-  stream.stderr.on('data', createDataHandler('onStderr'));
+  const hasBufferedOutput = () =>
+    outputs.some(output => output.readableLength > 0);
+
+  /** Awaits the listener, so that an asynchronous one is never sent more than it has handled. */
+  async function deliverOutput(): Promise<void> {
+    if (isDelivering || isPaused) {
+      return;
+    }
+    isDelivering = true;
+    try {
+      do {
+        await Promise.all(outputs.map(deliverChunk));
+      } while (!isPaused && hasBufferedOutput());
+    } finally {
+      isDelivering = false;
+    }
+    // A drained stream emits `end`, and then `close`, only after another read.
+    outputs.forEach(output => output.read(0));
+  }
+
+  function setPaused(value: boolean): void {
+    isPaused = value;
+    void deliverOutput();
+  }
+
+  outputs.forEach(output => output.on('readable', deliverOutput));
   stream.on('exit', (exitCode: number | null, signal?: string) => {
     exit = { exitCode, signal: signal ?? null, connectionLost: false };
   });
 
   function flushAndFinish(): void {
-    for (const output of outputs) {
-      // `read` emits what a paused stream has buffered as `data` events.
-      while (output.read() !== null) {}
+    while (hasBufferedOutput()) {
+      outputs.forEach(deliverChunk);
     }
     finishChannel(lifetime.hasEnded);
   }
@@ -85,12 +116,12 @@ export function createSessionChannel(
       stdin.end();
     },
     resize: async ({ columns, rows }) => stream.setWindow(rows, columns, 0, 0),
-    pause: async () => outputs.forEach(output => output.pause()),
-    resume: async () => outputs.forEach(output => output.resume()),
+    pause: async () => setPaused(true),
+    resume: async () => setPaused(false),
     async close() {
       finishChannel(false);
       stream.close();
-      outputs.forEach(output => output.resume());
+      setPaused(false);
     },
   };
 }
