@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ComponentType } from 'react';
+import type { EntryRouteParams } from './routeParams';
 import { agentRoutes } from './routes/agentRoutes';
 import { coreRoutes } from './routes/coreRoutes';
 import { fileRoutes } from './routes/fileRoutes';
@@ -17,6 +18,15 @@ const ROUTES = {
   ...syncRoutes,
 };
 
+/** Each host gets its own editor, because an open one may hold unsaved input. */
+function getEditedHostId({
+  params,
+}: {
+  params?: EntryRouteParams['HostEditor'];
+}) {
+  return params?.hostId;
+}
+
 export const RootStack = memo(function RootStackContent() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -26,6 +36,7 @@ export const RootStack = memo(function RootStackContent() {
           name={name}
           // Each routes file types its own params.
           component={component as ComponentType}
+          getId={name === 'HostEditor' ? getEditedHostId : undefined}
           options={{
             animation: name === 'Terminal' ? 'none' : 'slide_from_right',
           }}

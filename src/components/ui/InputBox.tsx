@@ -99,9 +99,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     fontSize: typeScale.body,
-    // The border of the box shows focus.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
   monospace: { fontFamily: MONOSPACE_FONT },
