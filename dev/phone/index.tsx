@@ -5,24 +5,21 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { AppRegistry, NativeModules } from 'react-native';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
+import { emulators } from '../../firebase.json';
 import type { FirebaseClients } from '../../src/platform/cloud';
 import { createFirebaseConnector } from '../../src/platform/native/createFirebaseConnector';
 import { createNativePlatform } from '../../src/platform/native/createNativePlatform';
 import type { Platform } from '../../src/platform/Platform';
 import { createRemote } from '../../src/remote/createRemote';
 import { createLocalBilling } from '../billing/createLocalBilling';
-
-const EMULATOR_PROJECT = { projectId: 'demo-paguro', apiKey: 'demo-key' };
-/** The ports that `firebase emulators:start` uses by default. */
-const AUTH_EMULATOR_PORT = 9099;
-const FIRESTORE_EMULATOR_PORT = 8080;
+import { EMULATOR_PROJECT } from '../firebase/emulatorProject';
 
 /** The emulators run on the machine that Metro runs on. */
 function connectEmulators({ auth, firestore }: FirebaseClients): void {
   const { scriptURL } = NativeModules.SourceCode.getConstants();
   const hostname = new URL(scriptURL).hostname || 'localhost';
-  connectAuthEmulator(auth, `http://${hostname}:${AUTH_EMULATOR_PORT}`);
-  connectFirestoreEmulator(firestore, hostname, FIRESTORE_EMULATOR_PORT);
+  connectAuthEmulator(auth, `http://${hostname}:${emulators.auth.port}`);
+  connectFirestoreEmulator(firestore, hostname, emulators.firestore.port);
 }
 
 const nativePlatform = createNativePlatform(createRemote());
