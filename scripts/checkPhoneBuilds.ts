@@ -91,12 +91,12 @@ function checkReleaseBundle(platform: PhonePlatform): void {
   }
 }
 
-function checkDebugBundle(): void {
+function checkDebugEntry(): void {
+  // In release mode, which reuses the modules that Metro has just transformed.
   const { modulePaths } = buildBundle(
     'debug',
     'android',
     'dev/phone/index.tsx',
-    ['--dev=true'],
   );
   assert.ok(modulePaths.includes('dev/billing/createLocalBilling.ts'));
 }
@@ -186,7 +186,7 @@ runProgram('.bin/tsx', ['scripts/buildPages.ts']);
 runCheck('Native modules match their generated interfaces', checkNativeModules);
 runCheck('Android release bundle', () => checkReleaseBundle('android'));
 runCheck('iOS release bundle', () => checkReleaseBundle('ios'));
-runCheck('Debug bundle', checkDebugBundle);
+runCheck('Debug entry point', checkDebugEntry);
 if (HAS_HERMES_BINARIES) {
   runCheck('SSH, SQL and FTP libraries on Hermes', checkPolyfillsOnHermes);
 } else {
