@@ -1,25 +1,17 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import type { AgentAction } from '../../../agents/transcript/items';
 import { parseDiffLines } from '../../../utils/diffLines';
-import { DiffRow } from '../../diff/DiffView';
+import { DiffView } from '../../diff/DiffView';
 import { AppText } from '../../ui';
-import { ListExcerpt, TextExcerpt } from './Excerpt';
+import { TextExcerpt } from './Excerpt';
 import { FeedCard } from './FeedCard';
 
-function InlineDiff({ id, diff }: { id: string; diff: string }) {
+function InlineDiff({ diff }: { diff: string }) {
   const lines = useMemo(() => parseDiffLines(diff), [diff]);
-  const digitCount = String(
-    Math.max(0, ...lines.map(line => line.lineNumber ?? 0)),
-  ).length;
   return (
-    <FeedCard>
-      <ListExcerpt id={id} content={lines}>
-        {visibleLines =>
-          visibleLines.map((line, index) => (
-            <DiffRow key={index} line={line} digitCount={digitCount} />
-          ))
-        }
-      </ListExcerpt>
+    <FeedCard style={styles.diff}>
+      <DiffView lines={lines} />
     </FeedCard>
   );
 }
@@ -49,7 +41,9 @@ export function ActionDetails({
           )}
         </TextExcerpt>
       )}
-      {!!diff && <InlineDiff id={`${id}/diff`} diff={diff} />}
+      {!!diff && <InlineDiff diff={diff} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ diff: { height: 220 } });
