@@ -9,6 +9,7 @@ import { openPlainShell } from './shells/openPlainShell';
 import type { Shell, ShellEnd, ShellListener } from './shells/types';
 import type { TabView } from './TabView';
 import type { ShellRecord, ShellRegistry } from './tmux/createShellRegistry';
+import { HistoryCache } from './tmux/HistoryCache';
 import { TmuxShell } from './tmux/TmuxShell';
 import type { TabStatus, TerminalTab } from './types';
 
@@ -30,6 +31,7 @@ interface Dependencies {
 /** The lifecycle of one tab: it holds a lease, and starts or resumes a shell on each connection. */
 export class TabSession {
   readonly outputEmitter = createEmitter<Uint8Array>();
+  private readonly historyCache = new HistoryCache();
   private lease: ConnectionLease | null = null;
   private unsubscribeFromLease: Unsubscribe | null = null;
   private shell: Shell | null = null;
@@ -42,7 +44,9 @@ export class TabSession {
     private record: ShellRecord | null,
     readonly view: TabView,
     private readonly dependencies: Dependencies,
-  ) {}
+  ) {
+    view.sizeSettled.subscribe(() => this.handleConnectionChange());
+  }
 
   /** Connects a new, detached, failed or ended tab, or skips the wait before a retry. */
   connect(): void {
@@ -75,7 +79,7 @@ export class TabSession {
     }
     const status = this.lease.getStatus();
     if (status.state === 'connected') {
-      if (!this.shell) {
+      if (!this.shell && !this.view.isAwaitingSize()) {
         this.startShell(this.lease, this.shouldUseTmux());
       }
     } else if (status.state === 'closed') {
@@ -119,7 +123,8 @@ export class TabSession {
   }
 
   private startShell(lease: ConnectionLease, useTmux: boolean): void {
-    const { output, size } = this.view;
+    const { output } = this.view;
+    const size = this.view.getSize();
     const directory = this.getHost()?.defaultPath ?? '';
     const isLoginShell = this.definition.command === null;
     const command =
@@ -146,6 +151,7 @@ export class TabSession {
         command,
         isLoginShell,
         recordSaved,
+        historyCache: this.historyCache,
         shellId: record.id,
         mayCreate: isLoginShell || record.state === 'starting',
       });

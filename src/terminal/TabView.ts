@@ -1,8 +1,9 @@
 import { Buffer } from 'buffer';
 import type { TerminalSize } from '../platform/remote/ssh';
+import { createEmitter } from '../utils/emitter';
 import { TabOutput } from './output/TabOutput';
 import type { SessionEvent } from './pageProtocol';
-import { isSameSize } from './shells/terminalSize';
+import { DEFAULT_SIZE } from './shells/terminalSize';
 import type { Shell } from './shells/types';
 import type { PageAttachment, TerminalPage } from './types';
 
@@ -11,6 +12,8 @@ const CTRL_C = '\x03';
 /** Connects a tab's current page to its current shell. Either can be missing or replaced at any time. */
 export class TabView {
   readonly output = new TabOutput(isPaused => this.shell?.setPaused(isPaused));
+  /** Fires when `isAwaitingSize` becomes false. */
+  readonly sizeSettled = createEmitter();
   private page: TerminalPage | null = null;
   private shell: Shell | null = null;
   private hasLoadedPage = false;
@@ -18,15 +21,33 @@ export class TabView {
   hasSentInput = false;
 
   constructor(
-    public size: TerminalSize,
+    /** The size of this tab's page, or until it has loaded, of the last page of any tab. */
+    private pageSize: TerminalSize | null,
     private readonly onResize: (size: TerminalSize) => void,
   ) {}
+
+  getSize(): TerminalSize {
+    return this.pageSize ?? DEFAULT_SIZE;
+  }
+
+  /** A prompt drawn for the wrong width leaves stray rows, so a shell waits for a page that is about to load. */
+  isAwaitingSize(): boolean {
+    return this.pageSize === null && this.output.isVisible;
+  }
+
+  setVisible(isVisible: boolean): void {
+    const wasAwaitingSize = this.isAwaitingSize();
+    this.output.setVisible(isVisible);
+    if (wasAwaitingSize && !isVisible) {
+      this.sizeSettled.emit();
+    }
+  }
 
   /** Without a shell, input is dropped. It is never queued for a later one. */
   setShell(shell: Shell | null): void {
     this.shell = shell;
     this.hasSentInput = false;
-    shell?.setSize(this.size);
+    shell?.setSize(this.getSize());
     shell?.setPaused(this.output.isPaused);
     this.output.setSessionState(
       shell
@@ -96,10 +117,12 @@ export class TabView {
   }
 
   private setSize({ columns, rows }: TerminalSize): void {
-    if (!isSameSize(this.size, { columns, rows })) {
-      this.size = { columns, rows };
-      this.shell?.setSize(this.size);
-      this.onResize(this.size);
+    const wasAwaitingSize = this.isAwaitingSize();
+    this.pageSize = { columns, rows };
+    this.shell?.setSize(this.pageSize);
+    this.onResize(this.pageSize);
+    if (wasAwaitingSize) {
+      this.sizeSettled.emit();
     }
   }
 }

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Platform } from '../platform/Platform';
+import type { TerminalSize } from '../platform/remote/ssh';
 import type { ConnectionService } from '../services/connections/createConnectionService';
 import type { HostService } from '../services/hosts/createHostService';
 import type { SessionSource } from '../services/sessions/types';
 import type { StorageService } from '../services/storage/createStorageService';
 import { createId } from '../utils/createId';
 import type { Unsubscribe } from '../utils/emitter';
-import { DEFAULT_SIZE } from './shells/terminalSize';
 import { createTab, findFreeTabNumber, toOpenSession } from './tabs';
 import { TabSession, type TabDefinition } from './TabSession';
 import { TabView } from './TabView';
@@ -56,7 +56,7 @@ export async function createTerminalService({
   let recentTabIds: string[] = [];
   let isScreenVisible = false;
   /** A shell can start before its page has measured itself. */
-  let lastPageSize = DEFAULT_SIZE;
+  let lastPageSize: TerminalSize | null = null;
 
   const getTab = (tabId: string) =>
     store.getState().tabs.find(tab => tab.id === tabId);
@@ -77,6 +77,7 @@ export async function createTerminalService({
 
   function resumeIfDetached(tabId: string): void {
     if (getTab(tabId)?.status.state === 'detached') {
+      updateTab(tabId, { status: { state: 'connecting' } });
       connectTab(tabId);
     }
   }
@@ -84,7 +85,7 @@ export async function createTerminalService({
   function updateVisibility(): void {
     sessions.forEach((session, tabId) => {
       const isVisible = isTabVisible(tabId);
-      session.view.output.setVisible(isVisible);
+      session.view.setVisible(isVisible);
       if (isVisible) {
         updateTab(tabId, { hasNewOutput: false });
         resumeIfDetached(tabId);

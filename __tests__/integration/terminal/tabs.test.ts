@@ -63,6 +63,23 @@ describe('tabs', () => {
     expect(secondTab.readLines()).toEqual([PROMPT]);
   });
 
+  test('the first shell starts at the size of a page that loads after the login', async () => {
+    const fixture = await startFixture();
+    const { hostId, terminal, services } = fixture;
+    terminal.setScreenVisible(true);
+    const tabId = terminal.openTab({
+      hostId,
+      command: { script: 'stty size' },
+    });
+    await services.connections
+      .acquireLease(hostId)
+      .runCommand({ script: 'true' });
+
+    const tab = fixture.attachTab(tabId, { columns: 44, rows: 30 });
+
+    await tab.waitForLine('30 44');
+  });
+
   test('Retry connects a tab whose login failed', async () => {
     const fixture = await startFixture();
     fixture.proxy.refuse();

@@ -22,7 +22,6 @@ export class TabOutput {
   private readonly buffer = new ReplayBuffer();
   private page: TerminalPage | null = null;
   private inFlightCount = 0;
-  private isVisible = false;
   private isPageStalled = false;
   private stallTimer: ReturnType<typeof setTimeout> | undefined;
   private throttleTimer: ReturnType<typeof setTimeout> | undefined;
@@ -30,6 +29,7 @@ export class TabOutput {
   private bytesSinceSnapshot = 0;
   private snapshotRequestedAt = 0;
   private sessionState = { isConnected: false, isTmux: false };
+  isVisible = false;
   isPaused = false;
 
   constructor(private readonly onPauseChange: (isPaused: boolean) => void) {}

@@ -13,9 +13,12 @@ const OUTPUT_PREFIX = encodeUtf8('%output ');
 /** `%extended-output PANE AGE ... : DATA` */
 const EXTENDED_OUTPUT_PREFIX = encodeUtf8('%extended-output ');
 
+/** The lines that one tmux command printed. */
+export type Reply = Uint8Array[];
+
 export type ControlModeEvent =
   | { type: 'output'; bytes: Uint8Array }
-  | { type: 'reply'; lines: Uint8Array[]; isError: boolean }
+  | { type: 'reply'; lines: Reply; isError: boolean }
   | { type: 'notification'; name: string };
 
 function hasPrefix(line: Uint8Array, prefix: Uint8Array): boolean {
@@ -41,7 +44,7 @@ export function unescapeOctal(escaped: Uint8Array): Uint8Array {
 /** Splits the stdout of `tmux -C` into events. It works on bytes, because tmux splits UTF-8 sequences across lines. */
 export class ControlModeParser {
   private lineParts: Uint8Array[] = [];
-  private openReply: { guard: string; lines: Uint8Array[] } | null = null;
+  private openReply: { guard: string; lines: Reply } | null = null;
 
   parseChunk(chunk: Uint8Array): ControlModeEvent[] {
     const events: ControlModeEvent[] = [];

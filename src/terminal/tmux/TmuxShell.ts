@@ -6,19 +6,25 @@ import { encodeUtf8 } from '../../utils/utf8';
 import { ShellChannel } from '../shells/ShellChannel';
 import { isSameSize } from '../shells/terminalSize';
 import type { Shell, ShellEnd, ShellListener } from '../shells/types';
-import { ControlModeParser, type ControlModeEvent } from './ControlModeParser';
+import {
+  ControlModeParser,
+  type ControlModeEvent,
+  type Reply,
+} from './ControlModeParser';
 import {
   buildInputCommand,
   buildPasteCommand,
   buildResizeCommand,
 } from './controlCommands';
+import { drawCapture } from './drawCapture';
+import type { HistoryCache } from './HistoryCache';
 import {
   buildCaptureCommand,
   CAPTURE_REPLY_COUNT,
-  isFirstCaptureReply,
   parseCapture,
-  type Reply,
+  type PaneCapture,
 } from './paneCapture';
+import { isPaneStateReply } from './paneState';
 import {
   buildAttachCommand,
   EXIT_SHELL_NOT_FOUND,
@@ -34,6 +40,7 @@ const ATTACH_TIMEOUT_MS = 20_000;
 interface Options extends AttachOptions {
   lease: ConnectionLease;
   listener: ShellListener;
+  historyCache: HistoryCache;
   /** Nothing starts until this resolves, so that no shell exists without a record of it. */
   recordSaved?: Promise<void>;
 }
@@ -42,6 +49,7 @@ interface Options extends AttachOptions {
 export class TmuxShell implements Shell {
   readonly isTmux = true;
   private readonly parser = new ControlModeParser();
+  private readonly historyCache: HistoryCache;
   private readonly channel: ShellChannel;
   private readonly attachTimer: ReturnType<typeof setTimeout>;
   private readonly attachSettled = createDeferred();
@@ -49,11 +57,19 @@ export class TmuxShell implements Shell {
   private size: TerminalSize;
   private isResuming = false;
   private isAttached = false;
+  private isStarted = false;
   /** Not `null` while a capture is pending. */
   private captureReplies: Reply[] | null = null;
 
-  constructor({ lease, listener, recordSaved, ...attachOptions }: Options) {
+  constructor({
+    lease,
+    listener,
+    historyCache,
+    recordSaved,
+    ...attachOptions
+  }: Options) {
     this.listener = listener;
+    this.historyCache = historyCache;
     this.size = attachOptions.size;
     this.channel = new ShellChannel(
       async channelListener => {
@@ -98,7 +114,9 @@ export class TmuxShell implements Shell {
   restoreScreen(): void {
     if (this.isAttached && !this.captureReplies) {
       this.captureReplies = [];
-      this.sendCommand(buildCaptureCommand(this.size));
+      this.sendCommand(
+        buildCaptureCommand(this.size, this.historyCache.startRow),
+      );
     }
   }
 
@@ -123,13 +141,16 @@ export class TmuxShell implements Shell {
         this.listener?.onOutput(event.bytes);
       }
     } else if (event.type === 'reply') {
-      this.handleReply(event.lines);
+      this.handleReply(event.lines, event.isError);
     } else if (event.name === RESUMING_NOTIFICATION) {
       this.isResuming = true;
     } else if (event.name === 'session-changed' && !this.isAttached) {
       this.handleAttach();
-    } else if (event.name === 'pause' || event.name === 'session-renamed') {
-      // tmux discards the output of a client that is too far behind. Our `pane-died` hook renames the session.
+    } else if (event.name === 'pause') {
+      // tmux has discarded output, because this client fell too far behind.
+      this.restoreScreen();
+    } else if (event.name === 'session-renamed') {
+      // The `pane-died` hook has run.
       this.restoreScreen();
     }
   }
@@ -137,27 +158,55 @@ export class TmuxShell implements Shell {
   private handleAttach(): void {
     this.isAttached = true;
     this.settleAttach();
-    this.listener?.onStart({ isResumed: this.isResuming });
     if (this.isResuming) {
       this.restoreScreen();
+    } else {
+      this.historyCache.clear();
+      this.reportStart();
     }
   }
 
-  private handleReply(reply: Reply): void {
+  private reportStart(): void {
+    if (!this.isStarted) {
+      this.isStarted = true;
+      this.listener?.onStart({ isResumed: this.isResuming });
+    }
+  }
+
+  private handleReply(reply: Reply, isError: boolean): void {
     const replies = this.captureReplies;
-    if (!replies || (replies.length === 0 && !isFirstCaptureReply(reply))) {
+    if (!replies || (replies.length === 0 && !isPaneStateReply(reply))) {
       return;
     }
     replies.push(reply);
-    if (replies.length < CAPTURE_REPLY_COUNT) {
+    if (isError) {
+      this.reportEnd(this.classifyExit(null));
+    } else if (replies.length === CAPTURE_REPLY_COUNT) {
+      this.captureReplies = null;
+      this.handleCapture(parseCapture(replies));
+    }
+  }
+
+  private handleCapture(partialCapture: PaneCapture): void {
+    const capture = this.historyCache.completeCapture(partialCapture);
+    if (!capture) {
+      this.restoreScreen();
       return;
     }
-    this.captureReplies = null;
-    const { screen, size, exit } = parseCapture(replies);
-    this.listener?.onRestore(screen);
-    if (exit) {
-      this.reportEnd({ reason: 'exited', ...exit });
-    } else if (!isSameSize(size, this.size)) {
+    // A resumed shell accepts input only from now on, so that the user never types at an old screen.
+    this.reportStart();
+    this.listener?.onRestore(drawCapture(capture));
+
+    const {
+      pane_width: columns,
+      pane_height: rows,
+      pane_dead: isDead,
+      pane_dead_status: status,
+    } = capture.state;
+    if (isDead) {
+      const exitCode = Number.isNaN(status) ? null : status;
+      this.reportEnd({ reason: 'exited', exitCode });
+    } else if (!isSameSize({ columns, rows }, this.size)) {
       this.restoreScreen();
     }
   }

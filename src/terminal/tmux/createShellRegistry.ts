@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { ConnectionService } from '../../services/connections/createConnectionService';
+import type { ConnectionLease } from '../../services/connections/types';
 import type { StorageService } from '../../services/storage/createStorageService';
+import { hasErrorCode } from '../../utils/errors';
 import { buildTerminateCommand } from './serverScripts';
 
 const shellRecordSchema = z.object({
@@ -26,6 +28,20 @@ interface Dependencies {
   connections: ConnectionService;
 }
 
+/** Resolves to whether the shell is certainly gone. */
+async function endShellOnServer(
+  lease: ConnectionLease,
+  shellId: string,
+): Promise<boolean> {
+  try {
+    const result = await lease.runCommand(buildTerminateCommand(shellId));
+    return result.exitCode === 0;
+  } catch (error) {
+    // An account that runs no commands cannot have started the shell.
+    return hasErrorCode(error, 'commandNotStarted');
+  }
+}
+
 /** Records the persistent shells of this device, so that each is either resumed or terminated. */
 export async function createShellRegistry({
   storage,
@@ -43,8 +59,7 @@ export async function createShellRegistry({
   async function runTermination({ id, hostId }: ShellRecord): Promise<void> {
     const lease = connections.acquireLease(hostId, { interactive: false });
     try {
-      const { exitCode } = await lease.runCommand(buildTerminateCommand(id));
-      if (exitCode === 0) {
+      if (await endShellOnServer(lease, id)) {
         await collection.deleteRecord(id);
       }
     } catch {
