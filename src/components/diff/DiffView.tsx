@@ -18,7 +18,13 @@ const LINE_STYLES = {
   noNewline: { marker: NO_BREAK_SPACE, background: 'background' },
 } as const;
 
-function DiffRow({ line, digitCount }: { line: DiffLine; digitCount: number }) {
+export function DiffRow({
+  line,
+  digitCount,
+}: {
+  line: DiffLine;
+  digitCount: number;
+}) {
   const { t } = useTranslation();
   const { code } = useTheme();
   const { marker, background } = LINE_STYLES[line.kind];

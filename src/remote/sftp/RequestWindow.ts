@@ -10,7 +10,7 @@ const MAX_QUEUE_DELAY_MS = 500;
 /** Pipelined requests, whose results are taken in order. It grows on a fast link and shrinks on a slow one. */
 export class RequestWindow<Result> {
   private readonly requests: Promise<Result>[] = [];
-  private size = INITIAL_SIZE;
+  size = INITIAL_SIZE;
   private minLatencyMs = Infinity;
 
   get hasCapacity(): boolean {

@@ -14,7 +14,8 @@ import { toFileAttributes, toFileStat } from './sftpMetadata';
 /** The largest read or write that every server must accept. */
 const REQUEST_BYTES = 32 * 1024;
 /** Each chunk costs the caller a call into the device's file system. */
-const CHUNK_BYTES = 8 * REQUEST_BYTES;
+const DOWNLOAD_CHUNK_BYTES = 8 * REQUEST_BYTES;
+const MAX_UPLOAD_CHUNK_BYTES = 32 * REQUEST_BYTES;
 const OWNER_ONLY_MODE = 0o600;
 
 interface OpenFile {
@@ -77,7 +78,7 @@ export async function downloadFile(
       const { data, isLast } = await reads.takeResult();
       parts.push(data);
       isComplete = isLast;
-      if (isComplete || parts.length * REQUEST_BYTES >= CHUNK_BYTES) {
+      if (isComplete || parts.length * REQUEST_BYTES >= DOWNLOAD_CHUNK_BYTES) {
         await onChunk(Buffer.concat(parts.splice(0)));
       }
     }
@@ -86,31 +87,42 @@ export async function downloadFile(
   }
 }
 
-async function writeContent(
+function writeRange(
   { sftp, path, handle }: OpenFile,
-  source: ByteSource,
+  offset: number,
+  data: Uint8Array,
 ): Promise<void> {
+  const buffer = Buffer.from(data.buffer, data.byteOffset, data.length);
+  return sendRequest(
+    path,
+    callback => sftp.write(handle, buffer, 0, buffer.length, offset, callback),
+    'remoteWriteFailed',
+  );
+}
+
+async function writeContent(file: OpenFile, source: ByteSource): Promise<void> {
   const writes = new RequestWindow<void>();
-  for (let offset = 0; offset < source.size; offset += CHUNK_BYTES) {
+  let offset = 0;
+  while (offset < source.size) {
+    // Half a window: few reads on a fast link, and frequent chances to cancel on a slow one.
+    const chunkLength = Math.ceil(writes.size / 2) * REQUEST_BYTES;
     const chunk = await source.readChunk(
       offset,
-      Math.min(CHUNK_BYTES, source.size - offset),
+      Math.min(chunkLength, MAX_UPLOAD_CHUNK_BYTES, source.size - offset),
     );
-    const buffer = Buffer.from(chunk.buffer, chunk.byteOffset, chunk.length);
-    for (let start = 0; start < buffer.length; start += REQUEST_BYTES) {
+    for (let start = 0; start < chunk.length; start += REQUEST_BYTES) {
       while (!writes.hasCapacity) {
         await writes.takeResult();
       }
-      const length = Math.min(REQUEST_BYTES, buffer.length - start);
       writes.addRequest(
-        sendRequest(
-          path,
-          callback =>
-            sftp.write(handle, buffer, start, length, offset + start, callback),
-          'remoteWriteFailed',
+        writeRange(
+          file,
+          offset + start,
+          chunk.subarray(start, start + REQUEST_BYTES),
         ),
       );
     }
+    offset += chunk.length;
   }
   while (!writes.isEmpty) {
     await writes.takeResult();

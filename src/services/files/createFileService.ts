@@ -81,7 +81,7 @@ export async function createFileService({
           hostId,
           kind: 'files',
           state: lease.getStatus().state,
-          title: path,
+          title: getBaseName(path),
           startedAt,
         }),
       ),
