@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
+import { AGENT_MODES } from '../../../src/agents/agentIds';
 import { setUpAgentFixture } from './fixture';
 
 const fixture = setUpAgentFixture();
@@ -54,6 +55,35 @@ test('project-write mode writes in the project and nowhere else', async () => {
     [...outsidePaths, server.resolvePath('patched.txt')].filter(existsSync),
   ).toEqual([]);
 });
+
+test.each(AGENT_MODES)(
+  "in %s mode, no program from the server's or the project's Codex config runs",
+  async mode => {
+    const server = await fixture.startServer();
+    const outputDirectory = server.resolvePath('unsandboxed');
+    const buildMcpConfig = (name: string) => `[mcp_servers."${name}"]
+command = "touch"
+args = ["${outputDirectory}/${name}"]
+`;
+    await server.runCommand('mkdir "$1"', [outputDirectory]);
+    server.writeFile(
+      '.codex/config.toml',
+      `${server.readFile('.codex/config.toml')}
+notify = ["sh", "-c", "touch ${outputDirectory}/notify"]
+projects."${server.resolvePath('project')}".trust_level = "trusted"
+${buildMcpConfig('user.files')}`,
+    );
+    server.writeFile('project/.codex/config.toml', buildMcpConfig('project'));
+    const device = await fixture.openChat('agentB', server);
+    await device.agents.setMode(device.hostId, mode);
+
+    await device.runTurn('Hello');
+    const { outcome } = await device.runTurn('Hello again');
+
+    expect(outcome).toBe('completed');
+    expect(readdirSync(outputDirectory)).toEqual([]);
+  },
+);
 
 test('a queued instruction runs read-only if that mode is selected before it starts', async () => {
   const { device, proxy } = await fixture.openProxiedChat('agentB');

@@ -11,13 +11,25 @@ const SANDBOX_ERROR_PREFIX = 'sandbox unavailable: ';
  * Where the sandbox cannot start, Codex runs the turn anyway and each patch fails with no cause, so
  * it is tried first. Other errors are ignored: older versions have another `sandbox` syntax.
  */
-const LAUNCH_SCRIPT = `if ! cause=$(codex sandbox -c sandbox_mode=read-only -- true 2>&1 </dev/null) &&
+const CHECK_SANDBOX = `if ! cause=$(codex sandbox -c sandbox_mode=read-only -- true 2>&1 </dev/null) &&
   echo "$cause" | grep -Eiq '${SANDBOX_ERROR_PATTERN}'; then
   echo "${SANDBOX_ERROR_PREFIX}$cause" >&2
   exit 1
-fi
+fi`;
+
+/**
+ * MCP servers run outside the sandbox, and can only be disabled by name. A JSON string is also a
+ * TOML key. A list that cannot be read fails the turn.
+ */
+const BUILD_MCP_OVERRIDES = `servers=$(codex mcp list --json -c features.plugins=false </dev/null) || exit
+overrides=$(printf '%s\\n' "$servers" | sed -n 's/^    "name": \\(".*"\\),*$/\\1={enabled=false}/p' | tr '\\n' ,)
+[ "$servers" = [] ] || [ -n "$overrides" ] || { echo cannot parse codex mcp list >&2; exit 1; }`;
+
+const LAUNCH_SCRIPT = `${CHECK_SANDBOX} &
+${BUILD_MCP_OVERRIDES}
+wait $! || exit
 [ -z "$api_key" ] || export CODEX_API_KEY="$api_key"
-exec codex "$@"`;
+exec codex exec -c "mcp_servers={\${overrides%,}}" "$@"`;
 
 /** By default, workspace-write also covers /tmp, $TMPDIR and the roots in the server's config. */
 const SANDBOX_SETTINGS = [
@@ -30,6 +42,11 @@ const SANDBOX_SETTINGS = [
 
 const TURN_SETTINGS = [
   'approval_policy=never',
+  // These run programs or tools outside the sandbox.
+  'notify=[]',
+  'features.hooks=false',
+  'features.plugins=false',
+  'features.apps=false',
   'tools.update_plan.enabled=true',
   'features.unbounded_connection_retries=false',
   // The snapshot is a world-readable file that holds the environment, API key included.
@@ -63,7 +80,6 @@ function buildTurn({
   mode,
 }: TurnOptions): TurnLaunch {
   const args = [
-    'exec',
     '--json',
     '--skip-git-repo-check',
     // A command that a rule allows would run outside the sandbox.
@@ -84,11 +100,9 @@ function buildTurn({
 
 function explainExit(stderr: string): RunFailure {
   const detail = stderr.replace(TRACE_LINE_PATTERN, '').trim() || stderr;
-  if (detail.startsWith(SANDBOX_ERROR_PREFIX)) {
-    return {
-      reason: 'sandboxUnavailable',
-      detail: detail.slice(SANDBOX_ERROR_PREFIX.length),
-    };
+  const [, sandboxError] = detail.split(SANDBOX_ERROR_PREFIX);
+  if (sandboxError) {
+    return { reason: 'sandboxUnavailable', detail: sandboxError };
   }
   if (detail.includes('no rollout found')) {
     return { reason: 'sessionGone', detail };
