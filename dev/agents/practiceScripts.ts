@@ -35,6 +35,7 @@ ${buildProxyExports(modelUrl)}
 export ANTHROPIC_BASE_URL=${modelUrl} CLAUDE_CODE_DISABLE_NONESSENTIAL_TRAFFIC=1
 export CLAUDE_CODE_TMPDIR="$HOME/.cache/tmp"
 export DISABLE_AUTOUPDATER=1 DISABLE_TELEMETRY=1 DISABLE_ERROR_REPORTING=1
+export CLAUDE_CODE_DISABLE_OFFICIAL_MARKETPLACE_AUTOINSTALL=1
 if [ "$*" = 'auth login' ]; then
   echo 'Practice sign-in: no provider is contacted.'
   echo "If the browser didn't open, visit: ${buildSignInUrl(modelUrl)}"

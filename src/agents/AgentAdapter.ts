@@ -10,6 +10,8 @@ export interface TurnOptions {
   imagePaths: string[];
   sessionId: string | null;
   mode: AgentMode;
+  /** The project directory is the home directory or one of its ancestors. */
+  containsHome: boolean;
 }
 
 export interface TurnLaunch {

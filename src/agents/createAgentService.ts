@@ -1,6 +1,6 @@
 import type { OpenSession, SessionSource } from '../services/sessions/types';
 import type { Unsubscribe } from '../utils/emitter';
-import { hasErrorCode } from '../utils/errors';
+import { AppError, hasErrorCode } from '../utils/errors';
 import { expandUserPath } from '../utils/remotePath';
 import { moveDraft } from './chat/chatActions';
 import type { ChatContext } from './chat/ChatContext';
@@ -95,7 +95,11 @@ export async function createAgentService(dependencies: Dependencies) {
     ) {
       return;
     }
-    await memory.startNewChat(hostId, projectPath);
+    // The default mode has to recognize the home directory offline too.
+    await memory.startNewChat(
+      hostId,
+      projectPath === homeDirectory ? '~' : projectPath,
+    );
     const current = memory.getCurrentChat(hostId);
     if (previous && current && previous.id !== current.id) {
       await moveDraft(
@@ -177,9 +181,16 @@ export async function createAgentService(dependencies: Dependencies) {
     getChat: (chatId: string) => registry.getHandle(chatId).chat,
     buildResumeCommand(chatId: string) {
       const chat = registry.getHandle(chatId).getRecord();
+      const cli = getClis(chat.hostId)?.[chat.agent];
+      if (cli?.usesApiKey && !cli.isSignedIn) {
+        throw new AppError(
+          'agentTerminalNeedsSignIn',
+          `${chat.agent} has no credentials on host "${chat.hostId}"`,
+        );
+      }
       return buildResumeCommand(
         chat,
-        memory.getMode(chat.hostId),
+        memory.getMode(chat),
         setup.getSearchPath(chat.hostId),
       );
     },

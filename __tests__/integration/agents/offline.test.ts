@@ -33,6 +33,26 @@ test('hosts never share an agent, a mode or a draft', async () => {
   expect(device.state.draft.text).toBe('');
 });
 
+test.each([
+  ['~', 'readOnly'],
+  ['~/', 'readOnly'],
+  ['/', 'readOnly'],
+  ['/srv/app', 'projectWrite'],
+])('in %s, the default mode is %s', async (projectPath, expectedMode) => {
+  await device.agents.setProjectPath(device.hostId, projectPath);
+
+  expect(device.host.mode).toBe(expectedMode);
+});
+
+test('a chosen mode applies in the home directory too', async () => {
+  await device.agents.setProjectPath(device.hostId, '~');
+
+  await device.agents.setMode(device.hostId, 'projectWrite');
+  await device.agents.selectAgent(device.hostId, 'agentB');
+
+  expect(device.host.mode).toBe('projectWrite');
+});
+
 test('a switch of agent reaches the store at once, in one step', () => {
   const shownAgents = [];
   device.agents.store.subscribe(() =>

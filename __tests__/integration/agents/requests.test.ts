@@ -61,6 +61,17 @@ test('of two devices that answer one approval, the first counts', async () => {
   expect(second.state.items).toEqual(first.state.items);
 });
 
+test('in the home directory, an edit needs approval', async () => {
+  const device = await fixture.openChat('agentA', fixture.server, {
+    defaultPath: '',
+  });
+
+  await device.sendText('Create home.txt');
+
+  expect((await device.waitForRequest()).action.kind).toBe('edit');
+  expect(fixture.hasFile('home.txt')).toBe(false);
+});
+
 test('a denied command does not run', async () => {
   const device = await fixture.openChat('agentA');
   await device.sendText(buildInstruction('denied.txt'));

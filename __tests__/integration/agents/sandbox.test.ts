@@ -85,6 +85,17 @@ ${buildMcpConfig('user.files')}`,
   },
 );
 
+test('on a host with no default directory, Codex cannot write in the home directory', async () => {
+  const device = await fixture.openChat('agentB', fixture.server, {
+    defaultPath: '',
+  });
+
+  await device.runTurn('Create home.txt');
+
+  expect(device.listTexts('reply')[0]).toContain('I cannot write');
+  expect(fixture.hasFile('home.txt')).toBe(false);
+});
+
 test('a queued instruction runs read-only if that mode is selected before it starts', async () => {
   const { device, proxy } = await fixture.openProxiedChat('agentB');
   proxy.cut();

@@ -217,6 +217,18 @@ describe('API keys', () => {
     },
   );
 
+  test('a chat that has only the saved key is not continued in the terminal', async () => {
+    const server = await fixture.startServer({ signedIn: [] });
+    const device = await fixture.openChat('agentA', server);
+    await device.agents.setup.saveApiKey('agentA', API_KEY);
+    await device.agents.setup.setUsesApiKey(device.hostId, 'agentA', true);
+    await device.runTurn('Hello');
+
+    expect(() => device.agents.buildResumeCommand(device.chatId)).toThrow(
+      expect.objectContaining({ code: 'agentTerminalNeedsSignIn' }),
+    );
+  });
+
   test('a saved key is not sent to a host for which the user has not chosen it', async () => {
     const device = await fixture.openChat('agentA');
     await device.agents.setup.saveApiKey('agentA', API_KEY);

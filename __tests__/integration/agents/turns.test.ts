@@ -194,6 +194,21 @@ test('instructions sent during a run start after it, in order', async () => {
   ]);
 });
 
+test('an image for a read-only directory is refused with its path', async () => {
+  const device = await fixture.openChat('agentA', fixture.server, {
+    defaultPath: '~/locked',
+  });
+  await fixture.server.runCommand('mkdir -m 555 locked');
+  await device.attachImage(PNG_IMAGE);
+
+  await device.sendText('Look');
+
+  expect(await waitUntil(() => device.state.error)).toMatchObject({
+    code: 'agentProjectReadOnly',
+    params: { path: fixture.server.resolvePath('locked') },
+  });
+});
+
 test('an instruction for a missing directory waits, and runs once it exists', async () => {
   const device = await fixture.openChat('agentA', fixture.server, {
     defaultPath: '~/later',

@@ -148,3 +148,20 @@ test('unwrapShellCommand leaves a command line with further words unchanged', ()
     "sh -c 'echo $0' name",
   );
 });
+
+test("Codex's wait for a subagent is a step", () => {
+  const item = {
+    id: 'item_1',
+    type: 'collab_tool_call',
+    tool: 'wait',
+    prompt: null,
+    status: 'completed',
+  };
+
+  const [, step] = readRun('agentB', [{ type: 'item.completed', item }]);
+
+  expect(step).toMatchObject({
+    action: { kind: 'subagent', title: 'wait' },
+    status: 'completed',
+  });
+});

@@ -51,7 +51,7 @@ async function enqueueInstruction(
   };
   const entry = {
     instruction,
-    mode: memory.getMode(chat.hostId),
+    mode: memory.getMode(chat),
     wasAttempted: false,
   };
   try {

@@ -1,5 +1,5 @@
 import type { ConnectionLease } from '../../services/connections/types';
-import { expandUserPath } from '../../utils/remotePath';
+import { expandUserPath, isWithinDirectory } from '../../utils/remotePath';
 import { AGENTS } from '../agents';
 import { uploadImages } from '../runs/remoteImages';
 import { getRemoteImagePath } from '../runs/remotePaths';
@@ -56,7 +56,8 @@ export async function deliverInstruction(
       ),
       sessionId,
       // Read-only applies if it was selected at Send or is selected now.
-      mode: mode === 'readOnly' ? mode : memory.getMode(chat.hostId),
+      mode: mode === 'readOnly' ? mode : memory.getMode(chat),
+      containsHome: isWithinDirectory(target.projectDirectory, homeDirectory),
     }),
   });
   if (result === 'started' || result === 'cancelled') {

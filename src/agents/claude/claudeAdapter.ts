@@ -22,7 +22,6 @@ const TURN_ARGS = [
   '--replay-user-messages',
   ...['--input-format', 'stream-json'],
   ...['--output-format', 'stream-json'],
-  ...['--permission-mode', 'acceptEdits'],
   ...['--permission-prompt-tool', 'stdio'],
   ...['--allowedTools', 'TaskCreate,TaskUpdate'],
   // These work in the background even when background tasks are disabled.
@@ -32,7 +31,12 @@ const TURN_ARGS = [
 /** Other events have `type` first and can nest `"type":"result"`. A result has it anywhere. */
 const RESULT_PATTERN = '^[{]("([^t]|t[^y]).*)?"type":"result"';
 
-function buildTurn({ text, imagePaths, sessionId }: TurnOptions): TurnLaunch {
+function buildTurn({
+  text,
+  imagePaths,
+  sessionId,
+  containsHome,
+}: TurnOptions): TurnLaunch {
   // Without the space, "/run is full" would be taken for a slash command.
   const content = [
     text.replace(/^\//, ' /'),
@@ -41,7 +45,12 @@ function buildTurn({ text, imagePaths, sessionId }: TurnOptions): TurnLaunch {
   return {
     command: {
       script: LAUNCH_SCRIPT,
-      args: [...TURN_ARGS, ...(sessionId ? ['--resume', sessionId] : [])],
+      args: [
+        ...TURN_ARGS,
+        // `default` asks before each edit. Newer versions also call it `manual`.
+        ...['--permission-mode', containsHome ? 'default' : 'acceptEdits'],
+        ...(sessionId ? ['--resume', sessionId] : []),
+      ],
     },
     stdin: `${JSON.stringify({ type: 'user', message: { role: 'user', content } })}\n`,
     trigger: { pattern: RESULT_PATTERN, action: 'closeStdin' },

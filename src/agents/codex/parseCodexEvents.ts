@@ -35,15 +35,9 @@ const itemSchema = z.discriminatedUnion('type', [
     items: z.array(z.object({ text: z.string(), completed: z.boolean() })),
   }),
   baseItemSchema.extend({
-    type: z.literal('mcp_tool_call'),
-    server: z.string(),
+    type: z.literal('collab_tool_call'),
     tool: z.string(),
-    arguments: z.unknown().optional(),
-    result: z
-      .object({ content: z.array(z.object({ text: z.string().optional() })) })
-      .nullish()
-      .catch(null),
-    error: z.object({ message: z.string() }).nullish().catch(null),
+    prompt: z.string().catch(''),
   }),
 ]);
 
@@ -107,16 +101,10 @@ function parseItem(
           changedFiles: [{ path, change: CHANGES_BY_KIND[kind] }],
         }),
       );
-    case 'mcp_tool_call': {
-      const detail = JSON.stringify(item.arguments, null, 2);
-      const texts = item.result?.content.flatMap(part => part.text ?? []);
+    case 'collab_tool_call':
       return createStepEvents(
-        createAction('tool', `${item.server}.${item.tool}`, { detail }),
-        {
-          output: item.error?.message ?? texts?.join('\n'),
-        },
+        createAction('subagent', item.tool, { detail: item.prompt }),
       );
-    }
     case 'todo_list': {
       // Codex reports only whether a task is complete, and works through them in order.
       const currentIndex = item.items.findIndex(task => !task.completed);

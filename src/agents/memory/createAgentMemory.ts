@@ -8,9 +8,9 @@ import type { HostAgents } from '../types';
 import { openAgentCollections } from './openAgentCollections';
 import type { AgentChat, ChatActivity } from './records';
 import {
-  DEFAULT_MODE,
   findChatOfAgent,
   findCurrentChat,
+  resolveMode,
   summarizeHost,
 } from './summarizeHost';
 
@@ -70,8 +70,8 @@ export async function createAgentMemory(
 
   const getCurrentChat = (hostId: string) =>
     findCurrentChat(getHostRecords(hostId));
-  const getMode = (hostId: string): AgentMode =>
-    memories.getRecord(hostId)?.mode ?? DEFAULT_MODE;
+  const getMode = ({ hostId, projectPath }: AgentChat) =>
+    resolveMode(memories.getRecord(hostId), projectPath);
   const getAgent = (hostId: string) =>
     getCurrentChat(hostId)?.agent ?? memories.getRecord(hostId)?.lastAgent;
 
@@ -106,7 +106,7 @@ export async function createAgentMemory(
 
   async function makeChatCurrent(
     chat: AgentChat,
-    mode = getMode(chat.hostId),
+    mode?: AgentMode,
   ): Promise<void> {
     const previous = memories.getRecord(chat.hostId);
     // Subscribers must not see the chat without the memory that selects it.
@@ -117,7 +117,7 @@ export async function createAgentMemory(
     const memorySave = memories.saveRecord({
       id: chat.hostId,
       lastAgent: chat.agent,
-      mode,
+      mode: mode ?? previous?.mode ?? null,
       projectPath: chat.projectPath,
       currentChatIds: { ...previous?.currentChatIds, [chat.agent]: chat.id },
       updatedAt: getNextTimestamp(previous),

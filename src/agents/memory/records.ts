@@ -5,7 +5,8 @@ import { agentIdSchema, agentModeSchema } from '../agentIds';
 export const agentMemorySchema = z.object({
   id: z.string(),
   lastAgent: agentIdSchema,
-  mode: agentModeSchema,
+  /** `null` until the user chooses one. */
+  mode: agentModeSchema.nullable(),
   projectPath: z.string(),
   currentChatIds: z.partialRecord(agentIdSchema, z.string()),
   updatedAt: z.number(),

@@ -1,9 +1,8 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import type { AgentId } from '../agentIds';
+import { expandUserPath } from '../../utils/remotePath';
+import type { AgentId, AgentMode } from '../agentIds';
 import type { ChatSummary, HostAgents } from '../types';
 import type { AgentChat, AgentMemory, ChatActivity } from './records';
-
-export const DEFAULT_MODE = 'projectWrite';
 
 const ACTIVITIES_BY_URGENCY: ChatActivity[] = [
   'needsInput',
@@ -17,6 +16,15 @@ export interface HostRecords {
   chats: AgentChat[];
   /** At most one per agent. */
   emptyChats: AgentChat[];
+}
+
+/** In `~` or `/`, project-write would cover SSH keys and rc files, so it is never the default there. */
+export function resolveMode(
+  memory: AgentMemory | undefined,
+  projectPath: string,
+): AgentMode {
+  const isHomeOrRoot = expandUserPath('/', projectPath) === '/';
+  return memory?.mode ?? (isHomeOrRoot ? 'readOnly' : 'projectWrite');
 }
 
 /** The remembered chat can be missing: deleted, not synced yet, or still empty on another device. */
@@ -57,11 +65,12 @@ export function summarizeHost(
   const activeChats = ACTIVITIES_BY_URGENCY.flatMap(activity =>
     chats.filter(chat => chat.activity === activity),
   );
+  const currentChat = findCurrentChat(records) ?? null;
   return reuseIfEqual<HostAgents>(
     {
       rememberedAgent: records.memory?.lastAgent ?? null,
-      mode: records.memory?.mode ?? DEFAULT_MODE,
-      currentChat: findCurrentChat(records) ?? null,
+      mode: resolveMode(records.memory, currentChat?.projectPath ?? '~'),
+      currentChat,
       chats: reuseIfEqual(chats, previous?.chats),
       mostUrgentChat: activeChats[0] ?? null,
     },

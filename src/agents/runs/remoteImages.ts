@@ -11,6 +11,7 @@ const MAX_IMAGE_BYTES = 20 * 1024 * 1024;
 
 /** `set -C` keeps an existing .gitignore, and does not write through a link. */
 const PREPARE_SCRIPT = `cd "$2" 2>/dev/null || { echo projectMissing; exit; }
+[ -w . ] || [ -w ${IMAGES_DIRECTORY} ] || { echo projectReadOnly; exit; }
 mkdir -p ${IMAGES_DIRECTORY} && cd ${IMAGES_DIRECTORY} || exit
 (set -C; echo '*' >.gitignore) 2>/dev/null
 umask 077
@@ -23,7 +24,7 @@ export async function uploadImages(
   readImage: (imageName: string) => Promise<Uint8Array>,
 ): Promise<void> {
   const [result, fileSystem] = await Promise.all([
-    runServerScript(lease, ['done', 'projectMissing'], {
+    runServerScript(lease, ['done', 'projectMissing', 'projectReadOnly'], {
       script: PREPARE_SCRIPT,
       args: [chatId, projectDirectory],
     }),
@@ -31,6 +32,13 @@ export async function uploadImages(
   ]);
   if (result === 'projectMissing') {
     throw createProjectMissingError(projectDirectory);
+  }
+  if (result === 'projectReadOnly') {
+    throw new AppError(
+      'agentProjectReadOnly',
+      'projectDirectory is not writable',
+      { path: projectDirectory },
+    );
   }
   await Promise.all(
     imageNames.map(async imageName => {

@@ -25,9 +25,13 @@ export const agentsErrors = {
     '{{name}} is not installed or not signed in on this server. Your message will be sent once it is set up.',
   agentProjectMissing:
     'The folder {{path}} is not on the server. Create it, or cancel the message and choose another.',
+  agentProjectReadOnly:
+    'Images are uploaded to {{path}}, where you cannot write. Cancel the message, then remove its images or choose another folder.',
   agentScriptFailed:
     'The server could not run the agent. Check that your home folder is writable and the disk is not full. {{detail}}',
   agentSessionNotStarted: 'This chat has no session yet. Send a message first.',
+  agentTerminalNeedsSignIn:
+    'Your saved API key works only in the chat. To continue in the terminal, first sign in from Agent setup.',
   agentTooManyImages:
     'A message can carry up to {{limit}} images. Remove one first.',
   apiKeyInvalid:

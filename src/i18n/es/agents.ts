@@ -27,10 +27,14 @@ export const agentsErrors: typeof en.agentsErrors = {
     '{{name}} no está instalado o no tiene sesión iniciada en este servidor. Tu mensaje se enviará cuando lo configures.',
   agentProjectMissing:
     'La carpeta {{path}} no está en el servidor. Créala, o cancela el mensaje y elige otra.',
+  agentProjectReadOnly:
+    'Las imágenes se suben a {{path}}, donde no puedes escribir. Cancela el mensaje y quita sus imágenes o elige otra carpeta.',
   agentScriptFailed:
     'El servidor no pudo ejecutar el agente. Comprueba que puedes escribir en tu carpeta personal y que el disco no está lleno. {{detail}}',
   agentSessionNotStarted:
     'Este chat aún no tiene sesión. Envía un mensaje primero.',
+  agentTerminalNeedsSignIn:
+    'Tu clave de API guardada solo sirve en el chat. Para continuar en el terminal, inicia sesión antes desde Configurar agente.',
   agentTooManyImages:
     'Un mensaje admite hasta {{limit}} imágenes. Quita una primero.',
   apiKeyInvalid:
