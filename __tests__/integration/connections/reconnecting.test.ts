@@ -141,6 +141,60 @@ test('a network change replaces a dead link after a 4 s probe', async () => {
   expect(await runEcho(lease)).toBe('hello');
 });
 
+test.each([
+  ['background', 'reconnecting'],
+  ['inactive', 'connected'],
+])(
+  'a stalled link, 4 s after a return from "%s", is %s',
+  async (lifecycleState, expectedState) => {
+    const { lease, proxy, controls } = await logInThroughProxy();
+    proxy.blackhole();
+
+    controls.setLifecycleState(lifecycleState);
+    controls.setLifecycleState('active');
+    await jest.advanceTimersByTimeAsync(4_000);
+
+    expect(lease.getStatus().state).toBe(expectedState);
+  },
+);
+
+describe('after the loss of an overflow connection', () => {
+  async function dropOverflowConnection() {
+    const server = await startServer({ configLines: ['MaxSessions 2'] });
+    const app = await launchApp();
+    const lease = await app.logIn(await app.addKeyHost(server));
+    const recorder = createRecorder();
+    const channel = await lease.startCommand(
+      { script: 'cat' },
+      recorder.listener,
+    );
+    await lease.openShell(TERMINAL_SIZE, createRecorder().listener);
+    await lease.getFileSystem();
+    // The parent is the sshd process of the second connection.
+    await expect(
+      lease.runCommand({ script: 'kill $PPID; sleep 1' }),
+    ).rejects.toMatchObject({ code: 'connectionLost' });
+    return { server, lease, channel, recorder };
+  }
+
+  test("the first connection's sessions keep running", async () => {
+    const { channel, recorder } = await dropOverflowConnection();
+
+    await channel.write(Buffer.from('alive'));
+    await waitUntil(() => recorder.stdout || recorder.exit);
+
+    expect(recorder.stdout).toBe('alive');
+  });
+
+  test('files reopen on a new connection', async () => {
+    const { server, lease } = await dropOverflowConnection();
+
+    const fileSystem = await lease.getFileSystem();
+
+    expect(await fileSystem.getHomeDirectory()).toBe(server.homeDirectory);
+  });
+});
+
 test('a refused login is not retried by time, the network, the app or a new lease', async () => {
   const { app, lease, proxy, server, controls } = await logInThroughProxy();
   server.writeFile('.ssh/authorized_keys', '');

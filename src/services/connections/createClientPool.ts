@@ -15,8 +15,15 @@ export function createClientPool(
   let hasOpenedSession = false;
   const pendingSessions = new Set<Promise<unknown>>();
 
+  function removeClient(client: SshClient): void {
+    clients = clients.filter(other => other !== client);
+  }
+
   function moveToFront(client: SshClient): void {
-    clients = [client, ...clients.filter(other => other !== client)];
+    if (clients.includes(client)) {
+      removeClient(client);
+      clients.unshift(client);
+    }
   }
 
   async function addClient(): Promise<void> {
@@ -31,7 +38,9 @@ export function createClientPool(
       );
     }
     pendingClient ??= connectClient()
-      .then(moveToFront)
+      .then(client => {
+        clients.unshift(client);
+      })
       .finally(() => {
         pendingClient = null;
       });
@@ -66,5 +75,5 @@ export function createClientPool(
     }
   }
 
-  return { openSession, listClients: () => clients };
+  return { openSession, removeClient, listClients: () => clients };
 }

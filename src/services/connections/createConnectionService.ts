@@ -155,18 +155,25 @@ export async function createConnectionService({
 
   const disconnectHost = (hostId: string): void =>
     connections.get(hostId)?.close();
-  const recoverConnections = () =>
-    connections.forEach(connection => connection.recover());
 
   network.subscribe(isConnected => {
     if (isConnected) {
-      recoverConnections();
+      connections.forEach(connection => connection.recover());
     }
   });
+  let wasInBackground = lifecycle.getState() === 'background';
   lifecycle.subscribe(state => {
-    if (state === 'active') {
-      recoverConnections();
+    if (state !== 'active') {
+      wasInBackground ||= state === 'background';
+      return;
     }
+    for (const connection of connections.values()) {
+      // A system prompt suspends no socket, and a probe during a brief stall would cost a shell.
+      if (wasInBackground || !connection.login) {
+        connection.recover();
+      }
+    }
+    wasInBackground = false;
   });
   // The store changes before the record is persisted, and a reconnect in between would read the new one.
   hosts.collection.store.subscribe((state, previousState) => {

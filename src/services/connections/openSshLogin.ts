@@ -1,7 +1,7 @@
 import type { RemoteFileSystem } from '../../platform/remote/fileSystem';
 import type { Remote } from '../../platform/remote/Remote';
 import type { SshClient } from '../../platform/remote/ssh';
-import { hasErrorCode } from '../../utils/errors';
+import { hasErrorCode, type AppError } from '../../utils/errors';
 import type { Host } from '../hosts/hostSchema';
 import { createClientPool } from './createClientPool';
 import type { LoginMemory } from './createLoginMemory';
@@ -23,6 +23,7 @@ export interface LoginContext {
 async function connectClient(
   createClient: Remote['createSshClient'],
   context: LoginContext,
+  onDisconnect: (error: AppError, client: SshClient) => void,
 ): Promise<{ client: SshClient; banner: string }> {
   const { host, request, prompter, credentials, memory } = context;
   const { isPasswordSufficient, fallbackKeyId } = memory.getHints(host.id);
@@ -41,7 +42,7 @@ async function connectClient(
       getPassword: wasRejected => credentials.getPassword(wasRejected),
       answerChallenge: challenge => credentials.answerChallenge(challenge),
       onBanner: text => prompter.appendBanner(text, () => closeQuietly(client)),
-      onDisconnect: request.onDisconnect,
+      onDisconnect: error => onDisconnect(error, client),
     },
   );
   onAbort(request.signal, () => closeQuietly(client));
@@ -52,7 +53,7 @@ async function connectClient(
     prompter.takeBanner();
     // The server's login grace time, or a switch to a password manager, can end the connection under a prompt.
     if (await prompter.waitForOpenQuestion()) {
-      return connectClient(createClient, context);
+      return connectClient(createClient, context, onDisconnect);
     }
     if (fallbackKeyId && hasErrorCode(error, 'keyRejected')) {
       await memory.updateHints(host.id, { fallbackKeyId: undefined });
@@ -65,24 +66,45 @@ export async function openSshLogin(
   createClient: Remote['createSshClient'],
   context: LoginContext,
 ): Promise<Login> {
-  const { client, banner } = await connectClient(createClient, context);
+  const { client, banner } = await connectClient(
+    createClient,
+    context,
+    context.request.onDisconnect,
+  );
   const pool = createClientPool(
     client,
-    async () => (await connectClient(createClient, context)).client,
+    async () =>
+      (await connectClient(createClient, context, handleOverflowDisconnect))
+        .client,
   );
   let fileSystem: Promise<RemoteFileSystem> | null = null;
+  let fileSystemClient: SshClient | null = null;
+
+  /** The login lasts as long as its first connection, whose shells must not end with another's. */
+  function handleOverflowDisconnect(
+    _error: AppError,
+    lostClient: SshClient,
+  ): void {
+    pool.removeClient(lostClient);
+    if (lostClient === fileSystemClient) {
+      fileSystem = null;
+    }
+  }
+
+  function openSftp(poolClient: SshClient): Promise<RemoteFileSystem> {
+    fileSystemClient = poolClient;
+    return poolClient.openSftp();
+  }
 
   return {
     banner,
     getClient: () => client,
     openSession: pool.openSession,
     getFileSystem() {
-      fileSystem ??= pool
-        .openSession(poolClient => poolClient.openSftp())
-        .catch(error => {
-          fileSystem = null;
-          throw error;
-        });
+      fileSystem ??= pool.openSession(openSftp).catch(error => {
+        fileSystem = null;
+        throw error;
+      });
       return fileSystem;
     },
     async probeLink() {
