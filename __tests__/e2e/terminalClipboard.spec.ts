@@ -103,6 +103,20 @@ test.describe('paste', () => {
     ).toBeVisible();
   });
 
+  test('holds back lines that a keyboard inserts during a composition', async ({
+    terminal,
+    ime,
+    sshServer,
+  }) => {
+    const readInput = await terminal.recordInput(sshServer);
+    await ime.compose('a');
+    await ime.commit('a one\ntwo');
+    await terminal.tapButton('Cancel');
+    await terminal.typeText('x');
+    await expect.poll(readInput).toMatch(/x$/);
+    expect(readInput()).toBe('ax');
+  });
+
   test('delivers 2,500 lines unchanged', async ({
     page,
     terminal,

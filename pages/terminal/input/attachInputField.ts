@@ -2,7 +2,12 @@ import type { Terminal } from '@xterm/xterm';
 import { postViewState } from '../pageEvents';
 import type { Keyboard } from './createKeyboard';
 import { encodeKey } from './encodeKey';
-import { diffFieldValues, FIELD_PADDING, getPreeditText } from './fieldChanges';
+import {
+  diffFieldValues,
+  FIELD_PADDING,
+  getPreeditText,
+  isMultilineInsertion,
+} from './fieldChanges';
 import { interpretKeyDown } from './interpretKeyDown';
 
 interface Dependencies {
@@ -60,8 +65,12 @@ export function attachInputField({
     for (let index = 0; index < deleteCount; index += 1) {
       keyboard.pressKey({ key: 'Backspace' });
     }
-    for (const character of insertedText) {
-      keyboard.pressKey({ key: character === '\n' ? 'Enter' : character });
+    if (isMultilineInsertion(insertedText)) {
+      keyboard.pasteText(insertedText, false);
+    } else {
+      for (const character of insertedText) {
+        keyboard.pressKey({ key: character === '\n' ? 'Enter' : character });
+      }
     }
     showPreedit(preeditText);
   }
@@ -103,9 +112,10 @@ export function attachInputField({
   });
 
   interceptEvent('beforeinput', event => {
-    // A keyboard's own clipboard inserts text with no `paste` event.
-    if (event.data && event.data.length > 1 && /[\r\n]/.test(event.data)) {
+    // The field could report these lines one by one. The end of a composition cannot be cancelled, and arrives whole.
+    if (event.cancelable && event.data && isMultilineInsertion(event.data)) {
       event.preventDefault();
+      commitText();
       keyboard.pasteText(event.data, false);
     } else if (event.inputType.startsWith('history')) {
       event.preventDefault();

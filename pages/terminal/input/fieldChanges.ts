@@ -26,6 +26,11 @@ export function getPreeditText(
   return TRAILING_DEAD_KEY.exec(composition)?.[0] ?? '';
 }
 
+/** Identifies lines from a keyboard's own clipboard, which raises no `paste` event. */
+export function isMultilineInsertion(text: string): boolean {
+  return text.length > 1 && /[\r\n]/.test(text);
+}
+
 /** Returns the Backspaces and the text that turn `sentValue` into `value` on a command line. */
 export function diffFieldValues(sentValue: string, value: string): FieldChange {
   const sentCharacters = [...sentValue];
