@@ -98,9 +98,9 @@ test('a refused connection has its own message, and Retry recovers', async ({
   proxy.refuse();
 
   await tapTerminal(page);
-  await expect(
-    getMessage(page, `127.0.0.1:${proxy.port} refused the connection`),
-  ).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText(
+    `127.0.0.1:${proxy.port} refused the connection`,
+  );
   await proxy.restore();
   await getButton(page, 'Retry').tap();
 

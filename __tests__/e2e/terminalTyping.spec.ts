@@ -79,6 +79,19 @@ test.describe('key row', () => {
     await expect.poll(readInput).toBe('\x01\x02c');
   });
 
+  test('locks Ctrl on a double tap', async ({ page, terminal, sshServer }) => {
+    const ctrl = getButton(page, 'Ctrl');
+    const readInput = await terminal.recordInput(sshServer);
+    // A fixed clock keeps the taps within the double-tap interval on a slow machine.
+    await page.clock.setFixedTime(Date.now());
+    await ctrl.tap();
+    await expect(ctrl).toHaveAttribute('aria-pressed', 'true');
+    await ctrl.tap();
+    await terminal.tapButton('Left arrow');
+    await terminal.tapButton('Right arrow');
+    await expect.poll(readInput).toBe('\x1b[1;5D\x1b[1;5C');
+  });
+
   test('repeats an arrow until it is released', async ({
     page,
     terminal,

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { IconButton, InputBox } from '../ui';
+import { undoSmartPunctuation } from './undoSmartPunctuation';
 
 interface Props {
   text: string;
@@ -15,14 +16,6 @@ interface Props {
   onChangeText(text: string): void;
   onSubmit(shouldRun: boolean): void;
   onClose(): void;
-}
-
-/** iOS replaces typed quotes and `--`, and React Native has no switch for it. */
-function undoSmartPunctuation(text: string): string {
-  return text
-    .replace(/[“”«»]/g, '"')
-    .replace(/[‘’]/g, "'")
-    .replace(/—/g, '--');
 }
 
 /** Edits a long command on the device and sends it in one piece. */

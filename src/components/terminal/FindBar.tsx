@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ViewState } from '../../terminal/pageProtocol';
 import { spacing } from '../../theme';
 import { AppText, IconButton, InputBox } from '../ui';
+import { undoSmartPunctuation } from './undoSmartPunctuation';
 import type { TerminalPageControls } from './useTerminalPage';
 
 interface Props {
@@ -66,7 +67,7 @@ export function FindBar({ page: { viewState, postCommand }, onClose }: Props) {
           enterKeyHint="search"
           submitBehavior="submit"
           value={query}
-          onChangeText={changeQuery}
+          onChangeText={text => changeQuery(undoSmartPunctuation(text))}
           onSubmitEditing={findOlder}
           actions={findResult && <MatchCount {...findResult} />}
         />

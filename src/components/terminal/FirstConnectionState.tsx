@@ -21,7 +21,7 @@ export function FirstConnectionState({ tab, onEditHost }: Props) {
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}>
       {tab.status.state === 'failed' ? (
-        <>
+        <View role="alert" aria-live="assertive" style={styles.failure}>
           <ErrorState
             title={t('terminal.status.failed')}
             error={tab.status.error}
@@ -33,7 +33,7 @@ export function FirstConnectionState({ tab, onEditHost }: Props) {
             onPress={() => onEditHost()}
             style={styles.editButton}
           />
-        </>
+        </View>
       ) : (
         <LoadingState message={t('terminal.status.connecting', { name })} />
       )}
@@ -42,5 +42,6 @@ export function FirstConnectionState({ tab, onEditHost }: Props) {
 }
 
 const styles = StyleSheet.create({
+  failure: { flex: 1 },
   editButton: { alignSelf: 'center', margin: spacing.lg },
 });

@@ -9,6 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import type { TerminalTab } from '../../terminal/types';
 import { IconButton, useDialogs } from '../ui';
 import { useSavedFontSize } from './fontSize';
+import { useCloseTab } from './useCloseTab';
 import { useTabName } from './useTabName';
 
 const FONT_SIZE_STEP = 2;
@@ -21,26 +22,10 @@ interface Props {
 export function TabActions({ tab, onFind }: Props) {
   const { t } = useTranslation();
   const { terminal } = useServices();
-  const { chooseOption, confirmAction } = useDialogs();
+  const { chooseOption } = useDialogs();
   const { savedSize, saveSize } = useSavedFontSize();
   const { name } = useTabName(tab);
-
-  async function closeTab(): Promise<void> {
-    const { state } = tab.status;
-    const hasProcess =
-      state === 'connected' || (tab.isPersistent && state !== 'ended');
-    const isConfirmed =
-      !hasProcess ||
-      (await confirmAction({
-        title: t('terminal.tabs.closeTitle', { name }),
-        message: t('terminal.tabs.closeMessage'),
-        confirmLabel: t('common.close'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
-      await terminal.closeTab(tab.id);
-    }
-  }
+  const closeTab = useCloseTab();
 
   async function openMenu(): Promise<void> {
     const runAction = await chooseOption<() => unknown>({
@@ -61,7 +46,7 @@ export function TabActions({ tab, onFind }: Props) {
           label: t('terminal.tabs.close'),
           icon: X,
           isDestructive: true,
-          value: closeTab,
+          value: () => closeTab(tab.id),
         },
       ],
     });

@@ -1,12 +1,12 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Power from 'lucide-react-native/icons/power';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
-import { translateError } from '../../i18n/translateError';
 import type { TerminalTab } from '../../terminal/types';
 import { spacing, useTheme } from '../../theme';
-import { Banner, Button, useDialogs } from '../ui';
+import { ConnectionStatusBanner } from '../connections/ConnectionStatusBanner';
+import { Banner, Button, IconButton, useDialogs } from '../ui';
 
 /** Says why the tab takes no input, or else shows its notice. The scrollback stays readable. */
 export function TabBanner({ tab }: { tab: TerminalTab }) {
@@ -18,52 +18,42 @@ export function TabBanner({ tab }: { tab: TerminalTab }) {
 
   switch (status.state) {
     case 'connecting':
-      return (
-        <Banner
-          isBusy
-          tone="warning"
-          message={t('terminal.states.connecting')}
-        />
-      );
     case 'reconnecting':
-      return (
-        <Banner
-          isBusy
-          tone="warning"
-          message={t('terminal.status.reconnecting', {
-            attempt: status.attempt,
-          })}
-        />
-      );
     case 'failed':
       return (
-        <Banner
-          tone="danger"
-          icon={CircleAlert}
-          message={translateError(t, status.error)}
-          action={{
-            label: t('common.retry'),
-            onPress: () => terminal.retryTab(id),
-          }}
+        <ConnectionStatusBanner
+          status={status}
+          reconnectingNote={t('terminal.status.inputDropped')}
+          onRetry={() => terminal.retryTab(id)}
         />
       );
     case 'ended':
       return (
-        <Banner
-          tone="warning"
-          icon={Power}
-          message={
-            status.exitCode
-              ? t('terminal.status.endedWithCode', {
-                  exitCode: status.exitCode,
-                })
-              : t('terminal.status.ended')
-          }
-          action={{
-            label: t('terminal.status.restart'),
-            onPress: () => terminal.restartTab(id),
-          }}
-        />
+        <View style={[styles.row, { backgroundColor: colors.warningTint }]}>
+          <View style={styles.banner}>
+            <Banner
+              tone="warning"
+              icon={Power}
+              message={
+                status.exitCode
+                  ? t('terminal.status.endedWithCode', {
+                      exitCode: status.exitCode,
+                    })
+                  : t('terminal.status.ended')
+              }
+              action={{
+                label: t('terminal.status.restart'),
+                onPress: () => terminal.restartTab(id),
+              }}
+            />
+          </View>
+          <IconButton
+            icon={X}
+            iconSize={18}
+            label={t('terminal.tabs.close')}
+            onPress={() => terminal.closeTab(id)}
+          />
+        </View>
       );
   }
 
@@ -91,5 +81,7 @@ export function TabBanner({ tab }: { tab: TerminalTab }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  banner: { flex: 1 },
   offerButton: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

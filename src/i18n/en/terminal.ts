@@ -19,7 +19,7 @@ export const terminal = {
   },
   status: {
     connecting: 'Connecting to {{name}}…',
-    reconnecting: 'Reconnecting (try {{attempt}}). Keys are not being sent.',
+    inputDropped: 'Keys are not being sent.',
     failed: 'Could not open a terminal',
     editHost: 'Edit host',
     ended: 'The session has ended.',

@@ -22,8 +22,7 @@ export const terminal: typeof en.terminal = {
   },
   status: {
     connecting: 'Conectando con {{name}}…',
-    reconnecting:
-      'Reconectando (intento {{attempt}}). Las teclas no se envían.',
+    inputDropped: 'Las teclas no se envían.',
     failed: 'No se pudo abrir un terminal',
     editHost: 'Editar servidor',
     ended: 'La sesión ha terminado.',
