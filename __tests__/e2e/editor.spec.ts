@@ -180,6 +180,29 @@ test('edits survive a killed page, a dropped link and a killed app', async ({
   expect(sshServer.readFile('site/notes.txt')).toBe('ZYa.b axb\n');
 });
 
+test('a write in place that is cut offers the old content back', async ({
+  page,
+  sshServer,
+}) => {
+  const text = 'line of text\n'.repeat(50_000);
+  const isIntact = () => sshServer.readFile('site/notes.txt') === text;
+  sshServer.writeFile('site/notes.txt', text);
+  await sshServer.runCommand('ln site/notes.txt hard-link');
+  const editor = await openEditor(page, 'notes.txt');
+  await editor.typeAtStart('Z');
+  proxy.cutAfterBytes(text.length / 2);
+
+  await getButton(page, 'Save').tap();
+  await expect(getButton(page, 'Recover')).toBeVisible();
+  await app.captureScreen('recovery');
+  expect(isIntact()).toBe(false);
+  await proxy.restore();
+  await chooseFromMenu(page, 'Recover', 'Restore previous version');
+
+  await expect.poll(isIntact).toBe(true);
+  await expect(editor.unsavedDot).toBeVisible();
+});
+
 test('a Latin-1 file reopens in a chosen encoding and saves in it', async ({
   page,
   sshServer,

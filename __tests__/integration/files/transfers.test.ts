@@ -213,3 +213,24 @@ test('a large upload works on an FTP server that allows one login', async () => 
 
   expect(await waitForTransfer(app)).toMatchObject({ state: 'done' });
 });
+
+describe('a download that is large enough for several SFTP channels', () => {
+  const content = randomBytes(16_000_001);
+
+  test.each([10, 1])('is exact with MaxSessions %i', async maxSessions => {
+    const app = await launchApp(
+      await startServerForTest('sftp', [`MaxSessions ${maxSessions}`]),
+    );
+    app.proxy.setRoundTripMs(20);
+
+    app.files.transfers.startDownload(
+      app.hostId,
+      app.writeFile('data', content),
+    );
+    await waitForTransfer(app);
+
+    expect(
+      app.platform.controls.getExportedFiles()[0].content.equals(content),
+    ).toBe(true);
+  });
+});

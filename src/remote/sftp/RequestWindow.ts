@@ -1,3 +1,6 @@
+/** The largest read or write that every server must accept. */
+export const REQUEST_BYTES = 32 * 1024;
+
 const MIN_SIZE = 2;
 const INITIAL_SIZE = 16;
 /** With 32 KB requests, twice the 2 MB window of an SSH channel, so that the channel never idles. */

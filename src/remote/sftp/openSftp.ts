@@ -6,13 +6,14 @@ import {
 import { AppError, getErrorMessage, type ErrorCode } from '../../utils/errors';
 import { ignoreRefusal } from '../../utils/fileErrors';
 import { sendRequest } from './sendRequest';
+import { downloadFile } from './sftpDownload';
 import {
   getFileDetails,
   getStat,
   listDirectory,
   listEntryTypes,
 } from './sftpMetadata';
-import { downloadFile, uploadFile } from './sftpTransfers';
+import { uploadFile } from './sftpUpload';
 
 const START_ERROR_PATTERNS: [ErrorCode, RegExp][] = [
   ['channelRefused', /Channel open failure/],
@@ -24,7 +25,10 @@ const START_ERROR_PATTERNS: [ErrorCode, RegExp][] = [
 async function startSubsystem(client: Client): Promise<SFTPWrapper> {
   try {
     return await new Promise((resolve, reject) =>
-      client.sftp((error, sftp) => (error ? reject(error) : resolve(sftp))),
+      // After a later error, ssh2 closes the channel and fails its pending requests.
+      client.sftp((error, sftp) =>
+        error ? reject(error) : resolve(sftp.on('error', () => {})),
+      ),
     );
   } catch (error) {
     const message = getErrorMessage(error);
@@ -45,11 +49,7 @@ export async function openSftp(client: Client): Promise<RemoteFileSystem> {
         channel = null;
       };
       channel = startSubsystem(client);
-      // After an error, ssh2 closes the channel and fails its pending requests.
-      channel.then(
-        sftp => sftp.on('error', () => {}).once('end', discardChannel),
-        discardChannel,
-      );
+      channel.then(sftp => sftp.once('end', discardChannel), discardChannel);
     }
     return channel;
   }
@@ -75,7 +75,13 @@ export async function openSftp(client: Client): Promise<RemoteFileSystem> {
     getFileDetails: bindToChannel((sftp, path: string) =>
       getFileDetails(sftp, path).catch(ignoreRefusal),
     ),
-    downloadFile: bindToChannel(downloadFile),
+    downloadFile: async (path, expectedSize, onChunk) =>
+      downloadFile(await getChannel(), {
+        path,
+        expectedSize,
+        onChunk,
+        openChannel: () => startSubsystem(client),
+      }),
     uploadFile: bindToChannel(uploadFile),
     async writeFile(path, data) {
       await uploadFile(await getChannel(), path, createByteSource(data));
