@@ -3,8 +3,10 @@
 
 /** What a practice sign-in stores as the account's credential. */
 export const PRACTICE_ACCOUNT_KEY = 'practice-account-key';
-/** Claude Code's practice sign-in takes this code, and Codex's shows it. */
+/** Codex's practice sign-in shows this code. */
 export const PRACTICE_SIGN_IN_CODE = 'CRAB-12345';
+/** Claude Code's practice sign-in takes this code, in the form CODE#STATE. */
+export const PRACTICE_PASTED_CODE = `${PRACTICE_SIGN_IN_CODE}#practice`;
 
 const SIGN_IN_URL_LENGTH = 500;
 
@@ -41,7 +43,7 @@ if [ "$*" = 'auth login' ]; then
   echo "If the browser didn't open, visit: ${buildSignInUrl(modelUrl)}"
   printf 'Paste code here if prompted > '
   read -r code
-  [ "$code" = ${PRACTICE_SIGN_IN_CODE} ] || { echo 'Invalid code.'; exit 1; }
+  [ "\${code%#*}" = ${PRACTICE_SIGN_IN_CODE} ] || { echo 'Invalid code.'; exit 1; }
   echo '{"primaryApiKey":"${PRACTICE_ACCOUNT_KEY}","hasCompletedOnboarding":true}' > ~/.claude.json
   echo 'Login successful.'
   exit

@@ -129,6 +129,24 @@ export class TestDevice {
     }
   }
 
+  /** Runs `command` on a PTY of 40 columns. */
+  async startInTerminal(command) {
+    const terminal = { output: '', exit: undefined, channel: undefined };
+    const appendOutput = chunk => (terminal.output += Buffer.from(chunk));
+    terminal.channel = await this.services.connections
+      .acquireLease(this.hostId)
+      .startCommand(
+        command,
+        {
+          onStdout: appendOutput,
+          onStderr: appendOutput,
+          onClose: exit => (terminal.exit = exit),
+        },
+        { columns: 40, rows: 20 },
+      );
+    return terminal;
+  }
+
   listItems<Type extends ChatItem['type']>(type: Type) {
     return this.state.items.filter(
       item => item.type === type,

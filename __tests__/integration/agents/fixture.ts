@@ -116,14 +116,6 @@ export function setUpAgentFixture(modelOptions?: ScriptedModelOptions) {
       return output.split('\n');
     },
 
-    /** As a power cut does: all are halted first, so that none can record another's end. */
-    killRunProcesses: (runId: string) =>
-      fixture.server.runCommand(
-        `pids=$(grep -ls "$1" /proc/[0-9]*/environ /proc/[0-9]*/cmdline | cut -d / -f 3 | grep -vx $$)
-        kill -STOP $pids; kill -KILL $pids; true`,
-        [runId],
-      ),
-
     hasFile: (path: string, server = fixture.server) =>
       existsSync(server.resolvePath(path)),
 

@@ -5,6 +5,7 @@ import {
   buildCodexRun,
   formatLogLines,
 } from '../../support/agentLogLines';
+import { killRunProcesses } from '../../support/killRunProcesses';
 import { waitUntil } from '../../support/waitUntil';
 import { AGENT_CASES, setUpAgentFixture } from './fixture';
 
@@ -128,7 +129,7 @@ test('a run killed by a reboot shows as interrupted, even if its PID is in use a
   await device.waitForRequest();
   const runId = device.state.activeRun.id;
   await device.kill();
-  await fixture.killRunProcesses(runId);
+  await killRunProcesses(fixture.server, runId);
   await server.runCommand('ln -sfn "$2" ".paguro/chats/$1/lock"', [
     device.chatId,
     `${runId}:${process.pid}`,
@@ -147,7 +148,7 @@ test('a run that dies while it is followed shows as interrupted', async () => {
   await device.sendText('Run `node -e 0`');
   await device.waitForRequest();
 
-  await fixture.killRunProcesses(device.state.activeRun.id);
+  await killRunProcesses(fixture.server, device.state.activeRun.id);
 
   expect((await device.waitForRunEnd()).outcome).toBe('interrupted');
 });

@@ -1,5 +1,5 @@
 import type { ServerResponse } from 'node:http';
-import { PRACTICE_SIGN_IN_CODE } from '../practiceScripts';
+import { PRACTICE_PASTED_CODE } from '../practiceScripts';
 
 function sendPage(response: ServerResponse, body: string): void {
   response.writeHead(200, { 'content-type': 'text/html; charset=utf-8' });
@@ -32,7 +32,7 @@ export function createSignInPages(): Record<
     '/oauth/authorize': response =>
       sendPage(
         response,
-        `Paste this code in the terminal: <code>${PRACTICE_SIGN_IN_CODE}</code>`,
+        `Paste this code in the terminal: <code>${PRACTICE_PASTED_CODE}</code>`,
       ),
     '/codex/device': response => {
       sendPage(response, 'You are signed in. Go back to the terminal.');

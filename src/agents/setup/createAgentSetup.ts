@@ -9,9 +9,10 @@ import { AppError, toAppError } from '../../utils/errors';
 import type { AgentId } from '../agentIds';
 import { AGENTS } from '../agents';
 import type { CliStatus, HostSetup } from '../types';
+import { buildSignInCommand } from './buildSignInCommand';
 import { createApiKeyStore } from './createApiKeyStore';
 import { discoverClis, type Discovery } from './discoverClis';
-import { buildInstallCommand, buildVisibleCommand } from './terminalCommands';
+import { buildInstallCommand } from './terminalCommands';
 
 export type AgentSetup = Awaited<ReturnType<typeof createAgentSetup>>;
 
@@ -199,9 +200,6 @@ export async function createAgentSetup({
     buildInstallCommand: (hostId: string, agent: AgentId) =>
       buildInstallCommand(agent, getSearchPath(hostId)),
     buildSignInCommand: (hostId: string, agent: AgentId) =>
-      buildVisibleCommand(
-        AGENTS[agent].signInCommandLine,
-        getSearchPath(hostId),
-      ),
+      buildSignInCommand(agent, getSearchPath(hostId)),
   };
 }

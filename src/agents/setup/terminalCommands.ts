@@ -8,16 +8,8 @@ import { toHomeRelativePath } from '../runs/remotePaths';
 /** `$1` is the discovered PATH, or empty. An installer may have created ~/.local/bin since. */
 const SET_PATH = 'export PATH="${1:-$PATH}:$HOME/.local/bin"';
 
-/** Shows the command before it runs, as if the user had typed it. */
-export function buildVisibleCommand(
-  commandLine: string,
-  searchPath: string,
-): RemoteCommand {
-  return {
-    script: `${SET_PATH}\nprintf '$ %s\\n' "$2"\n${commandLine}`,
-    args: [searchPath, commandLine],
-  };
-}
+/** Prints the command line in `$2`, as if the user had typed it. */
+export const SHOW_COMMAND = `${SET_PATH}\nprintf '$ %s\\n' "$2"`;
 
 /** The version check gives the exit code: `curl | sh` succeeds when the download fails. */
 export function buildInstallCommand(
@@ -25,8 +17,10 @@ export function buildInstallCommand(
   searchPath: string,
 ): RemoteCommand {
   const { installCommandLine, program } = AGENTS[agent];
-  const command = buildVisibleCommand(installCommandLine, searchPath);
-  return { ...command, script: `${command.script}\n${program} --version` };
+  return {
+    script: `${SHOW_COMMAND}\n${installCommandLine}\n${program} --version`,
+    args: [searchPath, installCommandLine],
+  };
 }
 
 export function buildResumeCommand(
