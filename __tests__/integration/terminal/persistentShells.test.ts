@@ -99,6 +99,26 @@ test('a job keeps running while the server still holds a dead connection', async
   await fixture.waitForNoServerProcesses();
 });
 
+test('a command runs exactly once when the link is cut as it starts', async () => {
+  const fixture = await startFixture(PERSISTENT);
+  await fixture.openShell();
+  const names = listNumbers(1, 12);
+
+  for (const name of names) {
+    const linkCut = fixture.proxy.cutAfterBytes(Number(name) * 70, 'download');
+    const tab = fixture.openTab({
+      command: { script: 'echo "$1" >> runs; seq 200; cat', args: [name] },
+    });
+    await linkCut;
+    await fixture.cutLink();
+    await fixture.restoreLink();
+    await tab.waitForLine('200');
+    await fixture.terminal.closeTab(tab.id);
+  }
+
+  expect(fixture.server.readFile('runs')).toBe(`${names.join('\n')}\n`);
+});
+
 test('a half-typed command line continues at its cursor', async () => {
   const fixture = await startFixture(PERSISTENT);
   const tab = await fixture.openShell();

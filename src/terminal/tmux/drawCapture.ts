@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import { encodeUtf8 } from '../../utils/utf8';
+import { decodeUtf8, encodeUtf8 } from '../../utils/utf8';
 import { unescapeOctal, type Reply } from './ControlModeParser';
 import type { PaneCapture } from './paneCapture';
 import { PRIVATE_MODES, type PaneState } from './paneState';
@@ -20,6 +20,15 @@ function drawSavedScreen(lines: Reply, state: PaneState): Uint8Array {
   const lastTextIndex = lines.map(line => line.length > 0).lastIndexOf(true);
   const cursorLine = state.alternate_saved_x === 0 ? [new Uint8Array()] : [];
   return joinLines([...lines.slice(0, lastTextIndex + 1), ...cursorLine]);
+}
+
+/** tmux 3.2 has no option to omit this last row. */
+function eraseDeadPaneNotice(lines: Reply): Reply {
+  const blankLine = new Uint8Array();
+  const hasNotice = decodeUtf8(lines.at(-1) ?? blankLine).includes(
+    'Pane is dead (',
+  );
+  return hasNotice ? [...lines.slice(0, -1), blankLine] : lines;
 }
 
 function serializeModes(state: PaneState): string {
@@ -61,7 +70,7 @@ export function drawCapture({
         encodeUtf8(RESET_ATTRIBUTES + ENTER_ALTERNATE_SCREEN),
         joinLines(visibleRows),
       ]
-    : [joinLines(lines)];
+    : [joinLines(state.pane_dead ? eraseDeadPaneNotice(lines) : lines)];
   return Buffer.concat([
     encodeUtf8(LOAD_LINE_DRAWING_INTO_G1),
     ...content,

@@ -28,20 +28,28 @@ const EXTEND_PATH = `command -v tmux >/dev/null ||
  * first, loses SIGCHLD while it updates utmp, and never runs the `pane-died` hook.
  */
 const ATTACH_IDLE_CLIENT = `(exec 3>#{pane_tty}; mkfifo #{socket_path}.in && exec <>#{socket_path}.in && rm #{socket_path}.in
-TMUX= exec tmux -NS #{socket_path} -C attach-session -f no-output,ignore-size) >/dev/null 2>&1 || true`;
+TMUX= exec tmux -NS #{socket_path} -C attach-session -f no-output,ignore-size ";" wait-for -S idle) >/dev/null 2>&1 || true`;
 
 /**
  * The client of a dead connection has unsent output, so it neither detaches nor lets the server
- * exit. The loop waits for it to go: tmux 3.3 crashes if a client leaves while another connects.
+ * exit. The loop ends once it is gone.
  */
 const KILL_STALE_CLIENTS = `while pids=$(tmux -S "$socket" list-clients -F '#{?#{m:*pause-after*,#{client_flags}},#{client_pid},}') &&
   [ -n "$pids" ] && kill -KILL $pids; do :; done`;
 
+/**
+ * tmux crashes if an attached client leaves while a control client connects (seen up to 3.6). So
+ * this runs after the idle client has attached, and after stale clients are gone.
+ */
+const ATTACH_APP_CLIENT =
+  "attach-session -f pause-after=1 ';' wait-for -S attached";
+
 /** Control mode does not report a dead pane, but it reports a rename that comes from a client. */
 const PANE_DIED_HOOK = `run-shell -b "tmux -S #{socket_path} rename-session exited" ; run-shell -bC -d ${EXITED_RETENTION_SECONDS} kill-server`;
 
-/** Runs in the pane. Without the TMUX variables, the user's own tmux works inside it. */
-const START_PANE = `cd; unset OLDPWD TMUX TMUX_PANE TERM_PROGRAM TERM_PROGRAM_VERSION
+/** Runs in the pane, once the app receives its output. Without the TMUX variables, the user's own tmux works. */
+const START_PANE = `tmux wait-for attached
+cd; unset OLDPWD TMUX TMUX_PANE TERM_PROGRAM TERM_PROGRAM_VERSION
 for argument do set -- "$@" "\${argument%.}"; shift; done`;
 /** As the session leader, the shell receives the hangup and passes it on to its jobs. */
 const RUN_SHELL = `${START_PANE}
@@ -67,7 +75,7 @@ unset TMUX
 ${KILL_STALE_CLIENTS}
 if tmux -S "$socket" has-session; then
   echo %${RESUMING_NOTIFICATION}
-  exec tmux -uNS "$socket" -C attach-session -f pause-after=1
+  exec tmux -uNS "$socket" -C ${ATTACH_APP_CLIENT}
 fi
 
 [ "$may_create" = true ] || exit ${EXIT_SHELL_NOT_FOUND}
@@ -78,8 +86,9 @@ exec tmux -u -f /dev/null -S "$socket" -C \\
   set-option -g remain-on-exit on ';' \\
   set-option -gq remain-on-exit-format '' ';' \\
   set-hook -g pane-died '${PANE_DIED_HOOK}' ';' \\
-  new-session -f pause-after=1 -x "$columns" -y "$rows" /bin/sh -c "$pane_script" sh "$@" ';' \\
-  run-shell -b '${ATTACH_IDLE_CLIENT}'`;
+  new-session -d -x "$columns" -y "$rows" /bin/sh -c "$pane_script" sh "$@" ';' \\
+  run-shell -b '${ATTACH_IDLE_CLIENT}' ';' wait-for idle ';' \\
+  ${ATTACH_APP_CLIENT}`;
 
 const TERMINATE_SCRIPT = `${EXTEND_PATH}
 cd ${SOCKET_DIRECTORY} || exit 0
