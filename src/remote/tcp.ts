@@ -34,7 +34,7 @@ export function classifyConnectError(
     'connectionFailed';
   return new AppError(code, `TCP connect failed: ${code}`, {
     address,
-    detail: description,
+    detail: error.code ?? error.message,
   });
 }
 

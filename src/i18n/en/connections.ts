@@ -68,7 +68,8 @@ export const connectionsErrors = {
     '{{address}} cannot be reached from this network. Check the address, your Wi-Fi or your VPN.',
   deviceOffline:
     'This device is offline. Paguro will connect when the network is back.',
-  connectionFailed: 'Could not connect to {{address}}: {{detail}}',
+  connectionFailed:
+    'Could not connect to {{address}}. Check your network and try again. ({{detail}})',
   connectionLost: 'The connection was lost. Try again once it is back.',
   connectionClosed: 'The connection is closed. Connect again to continue.',
   notAnSshServer:

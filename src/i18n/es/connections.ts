@@ -72,7 +72,8 @@ export const connectionsErrors: typeof en.connectionsErrors = {
     'No se puede llegar a {{address}} desde esta red. Revisa la dirección, tu wifi o tu VPN.',
   deviceOffline:
     'Este dispositivo no tiene conexión. Paguro se conectará cuando vuelva la red.',
-  connectionFailed: 'No se pudo conectar con {{address}}: {{detail}}',
+  connectionFailed:
+    'No se pudo conectar con {{address}}. Comprueba tu red e inténtalo de nuevo. ({{detail}})',
   connectionLost: 'Se perdió la conexión. Inténtalo de nuevo cuando vuelva.',
   connectionClosed:
     'La conexión está cerrada. Vuelve a conectarte para continuar.',
