@@ -1,12 +1,11 @@
 import Power from 'lucide-react-native/icons/power';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import type { TerminalTab } from '../../terminal/types';
 import { spacing, useTheme } from '../../theme';
 import { ConnectionStatusBanner } from '../connections/ConnectionStatusBanner';
-import { Banner, Button, IconButton, useDialogs } from '../ui';
+import { Banner, Button, useDialogs } from '../ui';
 
 /** Says why the tab takes no input, or else shows its notice. The scrollback stays readable. */
 export function TabBanner({ tab }: { tab: TerminalTab }) {
@@ -29,30 +28,34 @@ export function TabBanner({ tab }: { tab: TerminalTab }) {
       );
     case 'ended':
       return (
-        <View style={[styles.row, { backgroundColor: colors.warningTint }]}>
-          <View style={styles.banner}>
-            <Banner
-              tone="warning"
-              icon={Power}
-              message={
-                status.exitCode
-                  ? t('terminal.status.endedWithCode', {
-                      exitCode: status.exitCode,
-                    })
-                  : t('terminal.status.ended')
-              }
-              action={{
-                label: t('terminal.status.restart'),
-                onPress: () => terminal.restartTab(id),
-              }}
+        <View style={{ backgroundColor: colors.warningTint }}>
+          <Banner
+            tone="warning"
+            icon={Power}
+            message={
+              status.exitCode
+                ? t('terminal.status.endedWithCode', {
+                    exitCode: status.exitCode,
+                  })
+                : t('terminal.status.ended')
+            }
+          />
+          <View style={styles.buttons}>
+            <Button
+              compact
+              variant="secondary"
+              label={t('terminal.tabs.close')}
+              onPress={() => terminal.closeTab(id)}
+              style={styles.button}
+            />
+            <Button
+              compact
+              variant={tab.isCommand ? 'secondary' : 'primary'}
+              label={t('terminal.status.restart')}
+              onPress={() => terminal.restartTab(id)}
+              style={styles.button}
             />
           </View>
-          <IconButton
-            icon={X}
-            iconSize={18}
-            label={t('terminal.tabs.close')}
-            onPress={() => terminal.closeTab(id)}
-          />
         </View>
       );
   }
@@ -69,19 +72,26 @@ export function TabBanner({ tab }: { tab: TerminalTab }) {
         onDismiss={() => terminal.dismissNotice(id)}
       />
       {isOffer && (
-        <Button
-          compact
-          label={t('shells.keepRunning')}
-          onPress={() => terminal.acceptKeepRunning(id).catch(showError)}
-          style={styles.offerButton}
-        />
+        <View style={styles.buttons}>
+          {' '}
+          <Button
+            compact
+            label={t('shells.keepRunning')}
+            onPress={() => terminal.acceptKeepRunning(id).catch(showError)}
+            style={styles.button}
+          />
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
-  banner: { flex: 1 },
-  offerButton: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  buttons: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  button: { flex: 1, maxWidth: 328 },
 });
