@@ -18,6 +18,7 @@ import { createStorageService } from './services/storage/createStorageService';
 import { createSyncService } from './services/sync/createSyncService';
 import { createSyncSource } from './services/sync/syncSource';
 import { createTunnelService } from './services/tunnels/createTunnelService';
+import { createComposeDrafts } from './terminal/createComposeDrafts';
 import { createTerminalService } from './terminal/createTerminalService';
 
 export type Services = Awaited<ReturnType<typeof createServices>>;
@@ -60,18 +61,37 @@ async function createCoreServices(platform: Platform) {
 
 /** The features that keep data per host. */
 async function createHostFeatures(core: CoreServices) {
-  const [terminal, agents, files, projects, git, databases, tunnels] =
-    await Promise.all([
-      createTerminalService(core),
-      createAgentService(core),
-      createFileService(core),
-      createProjectService(core),
-      createGitService(core),
-      createDatabaseService(core),
-      createTunnelService(core),
-    ]);
+  const [
+    terminal,
+    composeDrafts,
+    agents,
+    files,
+    projects,
+    git,
+    databases,
+    tunnels,
+  ] = await Promise.all([
+    createTerminalService(core),
+    createComposeDrafts(core),
+    createAgentService(core),
+    createFileService(core),
+    createProjectService(core),
+    createGitService(core),
+    createDatabaseService(core),
+    createTunnelService(core),
+  ]);
   const editor = await createEditorService({ ...core, files });
-  return { terminal, agents, editor, files, projects, git, databases, tunnels };
+  return {
+    terminal,
+    composeDrafts,
+    agents,
+    editor,
+    files,
+    projects,
+    git,
+    databases,
+    tunnels,
+  };
 }
 
 export async function createServices(platform: Platform) {

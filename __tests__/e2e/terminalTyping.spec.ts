@@ -1,5 +1,6 @@
 import { getButton, getTextbox } from '../support/locators';
 import { expect, test } from '../support/terminalFixtures';
+import { openTerminal } from '../support/terminalScreen';
 import { getCenter } from '../support/touchScreen';
 
 test('acceptance check 4: terminal keys', async ({ terminal }) => {
@@ -268,6 +269,26 @@ test.describe('compose box', () => {
     await terminal.tapButton('Compose');
     await field.fill('a long command');
     await terminal.tapButton('Close compose box');
+    await terminal.tapButton('Compose');
+    await expect(field).toHaveValue('a long command');
+  });
+
+  test('keeps its draft when the app is killed', async ({
+    app,
+    page,
+    terminal,
+  }) => {
+    const field = getTextbox(page, 'Command');
+    const listSecretKeys = () =>
+      page.evaluate(() => window.paguroDev.platform.secureStorage.getAllKeys());
+    await terminal.tapButton('Compose');
+    await field.fill('a long command');
+    await expect
+      .poll(listSecretKeys)
+      .toContainEqual(expect.stringContaining('composeDraft'));
+
+    await app.restart();
+    await openTerminal(page);
     await terminal.tapButton('Compose');
     await expect(field).toHaveValue('a long command');
   });

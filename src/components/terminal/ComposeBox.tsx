@@ -4,12 +4,14 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { translateError } from '../../i18n/translateError';
 import { spacing } from '../../theme';
-import { IconButton, InputBox } from '../ui';
+import { AppText, IconButton, InputBox } from '../ui';
 import { undoSmartPunctuation } from './undoSmartPunctuation';
 
 interface Props {
   text: string;
+  storageError: unknown;
   /** Can be restored, since a link that has just died swallows what is sent. */
   previousText: string;
   isConnected: boolean;
@@ -21,6 +23,7 @@ interface Props {
 /** Edits a long command on the device and sends it in one piece. */
 export function ComposeBox({
   text,
+  storageError,
   previousText,
   isConnected,
   onChangeText,
@@ -67,6 +70,11 @@ export function ComposeBox({
           actions={fieldAction}
           style={styles.input}
         />
+        {!!storageError && (
+          <AppText role="alert" variant="footnote" color="danger">
+            {translateError(t, storageError)}
+          </AppText>
+        )}
       </View>
       <IconButton
         filled

@@ -2,39 +2,36 @@ import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
+import type { TerminalTab } from '../../terminal/types';
 import { useTheme } from '../../theme';
 import { useDialogs } from '../ui';
 import { ComposeBox } from './ComposeBox';
 import { FindBar } from './FindBar';
 import { KeyRow } from './KeyRow';
 import { SelectionBar } from './SelectionBar';
+import { useComposeDraft } from './useComposeDraft';
 import { usePageFocus } from './usePageFocus';
 import type { TerminalPageControls } from './useTerminalPage';
 
 export type InputMode = 'keys' | 'compose' | 'find';
 
 interface Props {
+  tab: TerminalTab;
   page: TerminalPageControls;
   mode: InputMode;
   isVisible: boolean;
-  isConnected: boolean;
   onChangeMode(mode: InputMode): void;
 }
 
 /** The controls between the terminal and the keyboard, where a thumb reaches them. */
-export function InputArea({
-  page,
-  mode,
-  isVisible,
-  isConnected,
-  onChangeMode,
-}: Props) {
+export function InputArea({ tab, page, mode, isVisible, onChangeMode }: Props) {
   const { colors } = useTheme();
   const { clipboard } = useServices().platform;
   const { showError } = useDialogs();
   const { viewState, postCommand } = page;
   const hideKeyboard = usePageFocus(page, isVisible, mode === 'keys');
-  const [draft, setDraft] = useState('');
+  const isConnected = tab.status.state === 'connected';
+  const draft = useComposeDraft(tab);
   const [submittedText, setSubmittedText] = useState('');
   const showKeys = () => onChangeMode('keys');
   const hasTextField = mode !== 'keys';
@@ -57,9 +54,9 @@ export function InputArea({
   }
 
   function submitDraft(shouldRun: boolean): void {
-    postCommand({ type: 'submitText', text: draft, shouldRun });
-    setSubmittedText(draft);
-    setDraft('');
+    postCommand({ type: 'submitText', text: draft.text, shouldRun });
+    setSubmittedText(draft.text);
+    draft.changeText('');
     if (!shouldRun) {
       showKeys();
     }
@@ -72,6 +69,7 @@ export function InputArea({
           <KeyRow
             page={page}
             isConnected={isConnected}
+            hasDraft={draft.text !== ''}
             onPaste={pasteClipboard}
             onCompose={() => onChangeMode('compose')}
             onHideKeyboard={hideKeyboard}
@@ -79,10 +77,11 @@ export function InputArea({
         )}
         {mode === 'compose' && (
           <ComposeBox
-            text={draft}
+            text={draft.text}
+            storageError={draft.storageError}
             previousText={submittedText}
             isConnected={isConnected}
-            onChangeText={setDraft}
+            onChangeText={draft.changeText}
             onSubmit={submitDraft}
             onClose={showKeys}
           />

@@ -30,6 +30,7 @@ const FUNCTION_KEYS = Array.from({ length: 12 }, (_, index) => `F${index + 1}`);
 interface Props {
   page: TerminalPageControls;
   isConnected: boolean;
+  hasDraft: boolean;
   onPaste(): void;
   onCompose(): void;
   onHideKeyboard(): void;
@@ -39,6 +40,7 @@ interface Props {
 export function KeyRow({
   page: { viewState, postCommand, focusPage },
   isConnected,
+  hasDraft,
   onPaste,
   onCompose,
   onHideKeyboard,
@@ -115,6 +117,7 @@ export function KeyRow({
         />
         <IconButton
           icon={SquarePen}
+          color={hasDraft ? 'accent' : 'text'}
           iconSize={20}
           label={t('terminal.compose.open')}
           onPress={() => onCompose()}

@@ -82,10 +82,10 @@ export function TerminalPane({
       {accessory}
       <View aria-hidden={!hasStarted}>
         <InputArea
+          tab={tab}
           page={page}
           mode={inputMode}
           isVisible={isVisible && hasStarted}
-          isConnected={state === 'connected'}
           onChangeMode={onChangeInputMode}
         />
       </View>

@@ -84,5 +84,3 @@ export const terminal = {
   },
   jumpToEnd: 'Jump to the end',
 };
-
-export const terminalErrors = {};

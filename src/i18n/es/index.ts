@@ -16,7 +16,7 @@ import { sessions } from './sessions';
 import { settings, settingsErrors } from './settings';
 import { shells, shellsErrors } from './shells';
 import { sync, syncErrors } from './sync';
-import { terminal, terminalErrors } from './terminal';
+import { terminal } from './terminal';
 import { tunnels, tunnelsErrors } from './tunnels';
 
 export const es = {
@@ -47,7 +47,6 @@ export const es = {
     ...planErrors,
     ...connectionsErrors,
     ...keysErrors,
-    ...terminalErrors,
     ...shellsErrors,
     ...agentsErrors,
     ...chatErrors,

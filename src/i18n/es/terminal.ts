@@ -87,5 +87,3 @@ export const terminal: typeof en.terminal = {
   },
   jumpToEnd: 'Ir al final',
 };
-
-export const terminalErrors: typeof en.terminalErrors = {};

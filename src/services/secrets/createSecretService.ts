@@ -1,8 +1,13 @@
 import type { SecureStorage } from '../../platform/security';
 
-/** The owner is a host, an SSH key, an agent, a database connection and a sync account, respectively. */
+/** The owner is a host, an SSH key, an agent, a database connection, a sync account and a terminal tab, respectively. */
 export type SecretKind =
-  'password' | 'privateKey' | 'apiKey' | 'dbPassword' | 'syncKey';
+  | 'password'
+  | 'privateKey'
+  | 'apiKey'
+  | 'dbPassword'
+  | 'syncKey'
+  | 'composeDraft';
 
 export interface SecretService {
   getSecret(kind: SecretKind, ownerId: string): Promise<string | null>;
