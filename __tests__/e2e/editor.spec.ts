@@ -86,6 +86,7 @@ test('find is literal until the regex toggle is on', async ({ page }) => {
   await getTextbox(page, 'Find').fill('a(');
   await expect(page.getByText('Invalid')).toBeVisible();
   await getTextbox(page, 'Find').fill('a(.)b');
+  await expect(page.getByText('1/1')).toBeVisible();
   await getTextbox(page, 'Replace with').fill('[$1]');
   await app.captureScreen('find');
   await getButton(page, 'Replace').tap();

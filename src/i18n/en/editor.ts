@@ -82,7 +82,7 @@ export const editor = {
   },
   recovery: {
     notice:
-      'A save was interrupted, so the file on the server may be incomplete. This tab holds its previous version.',
+      'A save was interrupted, so the file on the server may be incomplete. Its previous version is kept until you close this tab.',
     action: 'Recover',
     title: 'Recover {{name}}',
     saveAgain: 'Save again',

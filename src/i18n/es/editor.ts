@@ -87,7 +87,7 @@ export const editor: typeof en.editor = {
   },
   recovery: {
     notice:
-      'Se interrumpió un guardado y el archivo del servidor puede estar incompleto. Esta pestaña conserva su versión anterior.',
+      'Se interrumpió un guardado y el archivo del servidor puede estar incompleto. Su versión anterior se conserva hasta que cierres esta pestaña.',
     action: 'Recuperar',
     title: 'Recuperar {{name}}',
     saveAgain: 'Guardar de nuevo',
