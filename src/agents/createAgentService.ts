@@ -13,8 +13,6 @@ import {
 import { suggestAgent } from './setup/suggestAgent';
 import { buildResumeCommand } from './setup/terminalCommands';
 
-export type AgentService = Awaited<ReturnType<typeof createAgentService>>;
-
 interface Dependencies extends SetupDependencies {
   platform: ChatContext['platform'];
 }

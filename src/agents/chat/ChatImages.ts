@@ -6,7 +6,7 @@ import { downloadImage } from '../runs/remoteImages';
 import type { ChatContext } from './ChatContext';
 
 export const MAX_IMAGE_COUNT = 5;
-export const MAX_IMAGE_DIMENSION = 2048;
+const MAX_IMAGE_DIMENSION = 2048;
 
 const PNG_FIRST_BYTE = 0x89;
 

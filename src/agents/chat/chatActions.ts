@@ -7,7 +7,7 @@ import type { LoadedChatContext } from './LoadedChatContext';
 import { EMPTY_DRAFT, mergeDrafts, type Draft } from './Outbox';
 
 /** About 50,000 tokens. A longer text belongs in a file that the agent can read in parts. */
-export const MAX_INSTRUCTION_LENGTH = 200_000;
+const MAX_INSTRUCTION_LENGTH = 200_000;
 
 export async function attachImages({
   outbox,

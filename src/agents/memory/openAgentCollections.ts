@@ -6,8 +6,6 @@ import {
 } from './records';
 import type { HostRecords } from './summarizeHost';
 
-export type AgentCollections = Awaited<ReturnType<typeof openAgentCollections>>;
-
 export async function openAgentCollections(storage: StorageService) {
   const [memories, chats, emptyChats, statuses] = await Promise.all([
     storage.openCollection({

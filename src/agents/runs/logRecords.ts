@@ -30,7 +30,7 @@ export const logRecordSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-export type LogRecord = z.infer<typeof logRecordSchema>;
+type LogRecord = z.infer<typeof logRecordSchema>;
 export type RunStartedRecord = Extract<
   LogRecord,
   { type: 'paguro.runStarted' }

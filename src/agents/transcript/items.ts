@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** A generated file name. It is the same in the chat's directories on the device and the server. */
-export const imageNameSchema = z.string().regex(/^[\w-]+\.(png|jpg)$/);
+const imageNameSchema = z.string().regex(/^[\w-]+\.(png|jpg)$/);
 
 export const taskSchema = z.object({
   id: z.string(),
