@@ -2,6 +2,7 @@ import './src/platform/native/installGlobals';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { firebase as firebaseOptions, name as appName } from './app.json';
+import { RedactingBoundary } from './src/components/errors/RedactingBoundary';
 import { redactUncaughtErrors } from './src/platform/native/crashReporter';
 import { createFirebaseConnector } from './src/platform/native/createFirebaseConnector';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
@@ -17,7 +18,11 @@ const platform = {
 };
 
 function Root() {
-  return <App platform={platform} />;
+  return (
+    <RedactingBoundary>
+      <App platform={platform} />
+    </RedactingBoundary>
+  );
 }
 
 AppRegistry.registerComponent(appName, () => Root);

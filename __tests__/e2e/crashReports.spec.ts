@@ -1,3 +1,4 @@
+import { buildSync } from 'esbuild';
 import { expect, test } from '../support/fixtures';
 import { getButton, getHostCard } from '../support/locators';
 
@@ -41,4 +42,34 @@ test('the app recovers from a render error', async ({ page, openApp }) => {
   await page.getByRole('textbox', { name: 'Search' }).fill(FAILING_QUERY);
   await getButton(page, 'Back to Hosts').tap();
   await expect(getHostCard(page, 'Practice')).toBeVisible();
+});
+
+test('a fatal render error reaches the root with none of its text', async ({
+  page,
+}) => {
+  // Only the release entry point uses RedactingBoundary, so the preview cannot show this.
+  const { outputFiles } = buildSync({
+    bundle: true,
+    write: false,
+    stdin: {
+      resolveDir: __dirname,
+      contents: `
+        import { createElement } from 'react';
+        import { createRoot } from 'react-dom/client';
+        import { RedactingBoundary } from '../../src/components/errors/RedactingBoundary';
+
+        function FailingComponent() {
+          throw new RangeError('${FAILING_QUERY}');
+        }
+        const printError = error => document.body.append(String(error));
+        createRoot(document.createElement('div'), {
+          onCaughtError: printError,
+          onUncaughtError: printError,
+        }).render(
+          createElement(RedactingBoundary, null, createElement(FailingComponent)),
+        );`,
+    },
+  });
+  await page.addScriptTag({ content: outputFiles[0].text });
+  await expect(page.locator('body')).toHaveText('RangeError: Message removed');
 });
