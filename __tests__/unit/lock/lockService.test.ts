@@ -68,6 +68,32 @@ describe('with the lock off', () => {
     });
   });
 
+  test.each(['v1.password.host', 'v1.dataKey'])(
+    'a Keystore failure on %s reports the secret as unreadable',
+    async failingKey => {
+      await launchWithPassword({ isLockEnabled: false });
+      const lock = await launchApp();
+      const { getItem } = platform.secureStorage;
+      platform.secureStorage.getItem = key =>
+        key === failingKey
+          ? Promise.reject(new Error('AEADBadTagException'))
+          : getItem(key);
+      await expect(readPassword(lock)).rejects.toMatchObject({
+        code: 'secretUnreadable',
+      });
+    },
+  );
+
+  test('a failed read of the data key does not replace it', async () => {
+    await launchWithPassword({ isLockEnabled: false });
+    const lock = await launchApp();
+    jest
+      .spyOn(platform.secureStorage, 'getItem')
+      .mockRejectedValueOnce(new Error('The Keystore is busy'));
+    await expect(readPassword(lock)).rejects.toThrow();
+    expect(await readPassword(lock)).toBe(PASSWORD);
+  });
+
   test('the app does not lock in the background', async () => {
     const lock = await launchApp();
     runInBackground(() => jest.advanceTimersByTime(60_000));

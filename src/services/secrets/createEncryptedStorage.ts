@@ -12,14 +12,14 @@ export function createEncryptedStorage(
   const enqueueTask = createTaskQueue();
 
   async function readItem(storageKey: string): Promise<string | null> {
-    const key = await importAesKey(await getDataKey());
-    const encryptedValue = await secureStorage.getItem(storageKey);
-    if (encryptedValue === null) {
-      return null;
-    }
     try {
-      return await decryptText(key, encryptedValue, storageKey);
+      const key = await importAesKey(await getDataKey());
+      const encryptedValue = await secureStorage.getItem(storageKey);
+      return encryptedValue === null
+        ? null
+        : await decryptText(key, encryptedValue, storageKey);
     } catch {
+      // Includes a failure of the Keystore or Keychain, so that the user can still type a password.
       throw new AppError('secretUnreadable', `Cannot decrypt "${storageKey}"`);
     }
   }
