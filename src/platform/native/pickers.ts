@@ -8,8 +8,10 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { basename } from 'path-browserify';
-import { launchImageLibrary, type Asset } from 'react-native-image-picker';
+import { Platform } from 'react-native';
+import { launchImageLibrary } from 'react-native-image-picker';
 import { createId } from '../../utils/createId';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import { AppError } from '../../utils/errors';
 import type { PickedFile, Pickers } from '../Pickers';
 import { deviceFiles } from './deviceFiles';
@@ -17,6 +19,11 @@ import { deviceFiles } from './deviceFiles';
 const EXPORT_DIRECTORY = `${fs.CachesDirectoryPath}/export`;
 /** Below 1, the picker re-encodes every photo, which turns HEIC into JPEG and drops its location. */
 const JPEG_QUALITY = 0.9;
+const JPEG_FIRST_BYTE = 0xff;
+const PNG_FIRST_BYTE = 0x89;
+
+/** The system shows one picker at a time. */
+const enqueueExport = createTaskQueue();
 
 function toPath(fileUri: string): string {
   return decodeURIComponent(fileUri.replace('file://', ''));
@@ -64,9 +71,42 @@ async function toPickedFile(
   return { name: basename(document.name ?? path).normalize('NFC'), path, size };
 }
 
-function toPickedImage({ uri = '', fileSize = 0 }: Asset): PickedFile {
-  const path = toPath(uri);
-  return { name: basename(path), path, size: fileSize };
+/** Checks the content, because Android keeps `.heic` or `.webp` on the JPEG that it writes. */
+async function toPickedImage(path: string): Promise<PickedFile> {
+  const [firstByte] = await deviceFiles.readBytes(path, 0, 1);
+  // iOS passes a GIF through at its full size.
+  if (firstByte !== JPEG_FIRST_BYTE && firstByte !== PNG_FIRST_BYTE) {
+    throw new AppError('pickedImageUnsupported', 'Expected JPEG or PNG');
+  }
+  const { size } = await fs.stat(path);
+  return { name: basename(path), path, size };
+}
+
+async function saveFile(path: string, fileName: string): Promise<boolean> {
+  const [document] = await saveDocuments({
+    sourceUris: [toFileUri(path)],
+    fileName,
+    mimeType: 'application/octet-stream',
+    copy: true,
+  }).catch(ignoreCancellation);
+  // Android also reports an error after it has saved an empty file.
+  if (document?.error && (await fs.stat(path)).size > 0) {
+    throw new Error(document.error);
+  }
+  return document !== undefined;
+}
+
+/** iOS ignores `fileName` and offers the source's name. The copy is a clone, which takes no space. */
+async function saveNamedCopy(path: string, fileName: string): Promise<boolean> {
+  const copyPath = `${EXPORT_DIRECTORY}/${basename(fileName)}`;
+  await deviceFiles.deletePath(EXPORT_DIRECTORY);
+  await fs.mkdir(EXPORT_DIRECTORY);
+  await fs.copyFile(path, copyPath);
+  try {
+    return await saveFile(copyPath, fileName);
+  } finally {
+    await deviceFiles.deletePath(copyPath);
+  }
 }
 
 export const pickers: Pickers = {
@@ -88,35 +128,19 @@ export const pickers: Pickers = {
     if (response.errorCode) {
       throw new Error(response.errorMessage ?? response.errorCode);
     }
-    const images = (response.assets ?? []).map(toPickedImage);
-    // iOS passes a GIF through at its full size.
-    if (images.some(image => !/\.(jpg|png)$/.test(image.name))) {
-      await Promise.all(images.map(({ path }) => deviceFiles.deletePath(path)));
-      throw new AppError('pickedImageUnsupported', 'Expected JPEG or PNG');
+    const paths = (response.assets ?? []).map(({ uri = '' }) => toPath(uri));
+    try {
+      return await Promise.all(paths.map(toPickedImage));
+    } catch (error) {
+      await Promise.all(paths.map(deviceFiles.deletePath));
+      throw error;
     }
-    return images;
   },
 
-  async exportFile(path, fileName) {
-    // iOS ignores `fileName` and offers the name of the source file.
-    const sourcePath = `${EXPORT_DIRECTORY}/${basename(fileName)}`;
-    await deviceFiles.deletePath(EXPORT_DIRECTORY);
-    await fs.mkdir(EXPORT_DIRECTORY);
-    await fs.moveFile(path, sourcePath);
-    try {
-      const [document] = await saveDocuments({
-        sourceUris: [toFileUri(sourcePath)],
-        fileName,
-        mimeType: 'application/octet-stream',
-        copy: true,
-      }).catch(ignoreCancellation);
-      // Android also reports an error after it has saved an empty file.
-      if (document?.error && (await fs.stat(sourcePath)).size > 0) {
-        throw new Error(document.error);
-      }
-      return document !== undefined;
-    } finally {
-      await fs.moveFile(sourcePath, path);
-    }
-  },
+  exportFile: (path, fileName) =>
+    enqueueExport(() =>
+      Platform.OS === 'ios'
+        ? saveNamedCopy(path, fileName)
+        : saveFile(path, fileName),
+    ),
 };
