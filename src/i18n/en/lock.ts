@@ -3,6 +3,7 @@ export const lock = {
   message: 'Use your face, fingerprint or device passcode.',
   unlock: 'Unlock',
   unlockReason: 'Unlock Paguro',
+  usePasscode: 'Enter Passcode',
   setting: {
     label: 'Biometric lock',
     description: 'On launch and after a minute away',

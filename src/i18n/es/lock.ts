@@ -5,6 +5,7 @@ export const lock: typeof en.lock = {
   message: 'Usa tu cara, tu huella o el código del dispositivo.',
   unlock: 'Desbloquear',
   unlockReason: 'Desbloquear Paguro',
+  usePasscode: 'Introducir código',
   setting: {
     label: 'Bloqueo biométrico',
     description: 'Al abrir y tras un minuto fuera',

@@ -4,6 +4,8 @@ import type { PageViewProps } from '../webViews';
 
 /** WebView hands a URL outside its whitelist to another app, so all pass and we refuse them. */
 export const ALL_ORIGINS = ['*'];
+/** WebView warns whenever it gets a different array. */
+const NO_DATA_DETECTORS: ['none'] = ['none'];
 
 function isInlinePage({ url }: WebViewNavigation): boolean {
   return url === 'about:blank';
@@ -46,7 +48,7 @@ export function PageView({
       scrollEnabled={false}
       overScrollMode="never"
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DATA_DETECTORS}
       setBuiltInZoomControls={false}
       textZoom={100}
     />

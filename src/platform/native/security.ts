@@ -5,8 +5,11 @@ import {
   isAuthenticationCanceledError,
   type SensitiveInfoOptions,
 } from 'react-native-sensitive-info';
+import { createI18n } from '../../i18n/createI18n';
+import { matchLanguage } from '../../i18n/languages';
 import { AppError } from '../../utils/errors';
 import type { DeviceLock, ScreenPrivacy, SecureStorage } from '../security';
+import { device } from './device';
 import NativeScreenPrivacy from './specs/NativeScreenPrivacy';
 
 /** The library's default policy prompts on every read and is voided by a new fingerprint. */
@@ -85,7 +88,12 @@ export const deviceLock: DeviceLock = {
     return (await biometrics.isSensorAvailable()).available;
   },
   async authenticate(reason) {
-    const result = await biometrics.simplePrompt({ promptMessage: reason });
+    // The library's default label is English. The prompt's other buttons are in the device's language.
+    const { t } = createI18n(matchLanguage(device.locale));
+    const result = await biometrics.simplePrompt({
+      promptMessage: reason,
+      fallbackPromptMessage: t('lock.usePasscode'),
+    });
     if (!result.success) {
       throw createCancellationError();
     }
