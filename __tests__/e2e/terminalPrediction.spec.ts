@@ -59,6 +59,11 @@ for (const { name, command, prompt } of [
     prompt: /^pin:$/m,
   },
   { name: 'ahead of read -s', command: 'sleep 0.4; read -s', prompt: '' },
+  {
+    name: "ahead of read -s on a multiplexer's alternate screen",
+    command: `printf '\\e[?1049;2004h'; sleep 0.4; read -s`,
+    prompt: '',
+  },
 ]) {
   test(`never shows a password typed ${name}`, async ({ page, terminal }) => {
     await terminal.runCommand(`${command}; echo en""ded`);

@@ -140,6 +140,16 @@ test("does not trust the kernel's echo of keys typed during a command", () => {
   expect(predictor.getPrediction()).toEqual(NOTHING);
 });
 
+test("does not trust the kernel's echo of keys that were corrected", () => {
+  const { predictor, typeKeys, receiveLine } = createFixture({
+    text: '',
+    isEditorActive: false,
+  });
+  typeKeys(`sw${BACKSPACE}ecret`);
+  receiveLine('sw');
+  expect(predictor.getPrediction()).toEqual(NOTHING);
+});
+
 test('never shows a password, however keys and output interleave', () => {
   const text = fc.string({ unit: fc.constantFrom(...'ab*'), minLength: 1 });
   const schedule = fc.infiniteStream(fc.integer({ min: 0, max: 3 }));

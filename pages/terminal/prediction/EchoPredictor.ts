@@ -1,7 +1,7 @@
 export interface CursorLine {
   /** The text from the start of the cursor's unwrapped line to the cursor. */
   text: string;
-  /** A line editor or a full-screen program is reading, rather than the kernel's line discipline. */
+  /** A line editor or a text editor is reading, rather than the kernel's line discipline. */
   isEditorActive: boolean;
 }
 
@@ -39,6 +39,14 @@ function applyEdit(text: string, edit: string): string {
   return edit === BACKSPACE ? text.slice(0, -1) : text + edit;
 }
 
+function isSubsequence(part: string, text: string): boolean {
+  let matchedCount = 0;
+  for (const character of text) {
+    matchedCount += character === part[matchedCount] ? 1 : 0;
+  }
+  return matchedCount === part.length;
+}
+
 /**
  * Decides which unechoed keys may be drawn. Every key is tracked, but keys are shown only while the
  * latest output was the exact echo of a key typed since the last control key.
@@ -47,7 +55,7 @@ export class EchoPredictor {
   private pendingKeys: PendingKey[] = [];
   /** The cursor line before any pending key is echoed. */
   private baseText = '';
-  /** Typed since the last control key. */
+  /** Every key since the last control key, including the erased ones. */
   private typedText = '';
   /** Where echoed input starts in `baseText`, or `null` until a letter or digit is echoed. */
   private inputStartIndex: number | null = null;
@@ -70,7 +78,7 @@ export class EchoPredictor {
     if (edit === null) {
       this.endInputRun();
     } else {
-      this.typedText = applyEdit(this.typedText, edit);
+      this.typedText += edit;
     }
 
     const expiredBefore = now - 2 * this.getEchoTimeout();
@@ -180,7 +188,7 @@ export class EchoPredictor {
     const precedesControlKey = this.pendingKeys.some(key => key.edit === null);
     // The kernel echoes keys typed ahead of a running command, and can stop doing so without any output.
     const isTypeAhead =
-      !line.isEditorActive && this.typedText.includes(line.text);
+      !line.isEditorActive && isSubsequence(line.text, this.typedText);
     if (precedesControlKey || isTypeAhead) {
       return;
     }

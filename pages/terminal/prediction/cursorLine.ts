@@ -4,6 +4,24 @@ import type { CursorLine } from './EchoPredictor';
 /** Bounds the work per batch when output has no line breaks. */
 const MAX_WRAPPED_ROW_COUNT = 50;
 
+/**
+ * A multiplexer can set the same modes as an editor while a command runs in it. Under that
+ * command's cursor, there is only a blank row, a pane border or the status line.
+ */
+function isEditorActive(terminal: Terminal): boolean {
+  const buffer = terminal.buffer.active;
+  const nextRow = buffer.cursorY + 1;
+  const hasTextBelow =
+    nextRow < terminal.rows - 1 &&
+    /[!-~]/.test(
+      buffer.getLine(buffer.baseY + nextRow)?.translateToString() ?? '',
+    );
+  return (
+    terminal.modes.bracketedPasteMode &&
+    (buffer.type === 'normal' || hasTextBelow)
+  );
+}
+
 export function readCursorLine(terminal: Terminal): CursorLine {
   const buffer = terminal.buffer.active;
   const cursorRow = buffer.baseY + buffer.cursorY;
@@ -20,11 +38,7 @@ export function readCursorLine(terminal: Terminal): CursorLine {
     text =
       (previousRow?.translateToString(false, 0, terminal.cols) ?? '') + text;
   }
-  return {
-    text,
-    isEditorActive:
-      buffer.type === 'alternate' || terminal.modes.bracketedPasteMode,
-  };
+  return { text, isEditorActive: isEditorActive(terminal) };
 }
 
 /**
