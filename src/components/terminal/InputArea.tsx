@@ -64,7 +64,7 @@ export function InputArea({ tab, page, mode, isVisible, onChangeMode }: Props) {
 
   return (
     <View style={[styles.area, { borderColor: colors.hairline }]}>
-      <View aria-hidden={viewState.hasSelection}>
+      <View collapsable={false} aria-hidden={viewState.hasSelection}>
         {mode === 'keys' && (
           <KeyRow
             page={page}

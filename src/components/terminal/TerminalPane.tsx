@@ -80,7 +80,7 @@ export function TerminalPane({
         </View>
       </GestureDetector>
       {accessory}
-      <View aria-hidden={!hasStarted}>
+      <View collapsable={false} aria-hidden={!hasStarted}>
         <InputArea
           tab={tab}
           page={page}
