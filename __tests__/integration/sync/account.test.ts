@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { generateEmail, PASSPHRASE } from '../../support/syncAccount';
 import { setUpSyncSuite } from '../../support/syncSuite';
+import { waitUntil } from '../../support/waitUntil';
 
 const NEW_PASSPHRASE = 'a new passphrase';
 const { launchDevice, getAdmin } = setUpSyncSuite();
@@ -65,6 +66,23 @@ test('a refused write stops sync and asks to sign in again', async () => {
   } finally {
     await getAdmin().setRules(rules);
   }
+});
+
+test("signing in to another account deletes the first account's key", async () => {
+  const { accountId } = phone.getState().account;
+  await phone.createAccount(generateEmail());
+  expect(
+    await phone.services.secrets.getSecret('syncKey', accountId),
+  ).toBeNull();
+});
+
+test('a failure on the device does not ask to sign in again', async () => {
+  jest
+    .spyOn(tablet.services.secrets, 'getSecret')
+    .mockRejectedValue(new Error('Keychain is unavailable'));
+  await tablet.signIn(email);
+  await waitUntil(() => tablet.getState().error);
+  expect(tablet.getState().phase).toBe('failed');
 });
 
 test('sync stops when Pro lapses', async () => {

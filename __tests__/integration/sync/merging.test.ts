@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { CloudReplica } from '../../../src/services/sync/CloudReplica';
 import { generateEmail } from '../../support/syncAccount';
 import { setUpSyncSuite } from '../../support/syncSuite';
 import { waitUntil } from '../../support/waitUntil';
@@ -22,6 +23,8 @@ beforeEach(async () => {
   await phone.createAccount(email);
   await tablet.joinAccount(email);
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 test('a host from before sign-in reaches the second device', () => {
   expect(tablet.services.hosts.getHost(hostId)).toEqual(
@@ -82,15 +85,44 @@ test('an old offline edit does not overwrite a newer one', async () => {
   ]);
 });
 
-test('sync continues after simultaneous writes, one of which is stale', async () => {
-  await Promise.all([
-    tablet.renameHost(hostId, 'newer', 1000),
-    phone.renameHost(hostId, 'older'),
-  ]);
+describe('after the rules refuse a stale write', () => {
+  beforeEach(async () => {
+    const { writeDocument } = CloudReplica.prototype;
+    const writeSpy = jest.spyOn(CloudReplica.prototype, 'writeDocument');
+    // The tablet's newer edit reaches the server while the phone's write is in flight.
+    writeSpy.mockImplementationOnce(async function (path, document) {
+      await tablet.renameHost(hostId, 'newer', HOUR_MS);
+      await tablet.waitUntilSynced();
+      return writeDocument.call(this, path, document);
+    });
+    await phone.renameHost(hostId, 'older');
+    await waitUntil(() => writeSpy.mock.results.length > 0);
+    await expect(writeSpy.mock.results[0].value).resolves.toBe(false);
+  });
+
+  test("the device takes the server's copy", async () => {
+    await phone.waitUntilSynced();
+    expect(phone.listHostNames()).toEqual(['newer']);
+  });
+
+  test('later changes are still uploaded', async () => {
+    await phone.addHost('other');
+    await tablet.waitForHostNames(['newer', 'other']);
+    expect(phone.getState().error).toBeUndefined();
+  });
+});
+
+test('each record of a large upload is written once', async () => {
+  const writeSpy = jest.spyOn(CloudReplica.prototype, 'writeDocument');
+  const { collection, getHost } = phone.services.hosts;
+  await collection.saveRecords(
+    Array.from({ length: 100 }, (_, index) => ({
+      ...getHost(hostId),
+      id: `host-${index}`,
+    })),
+  );
   await phone.waitUntilSynced();
-  await phone.addHost('other');
-  await tablet.waitForHostNames(['newer', 'other']);
-  expect(phone.listHostNames()).toEqual(['newer', 'other']);
+  expect(writeSpy).toHaveBeenCalledTimes(100);
 });
 
 test('an edit on a slow clock replaces the revision that it was made from', async () => {

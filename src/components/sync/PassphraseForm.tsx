@@ -16,7 +16,7 @@ export function PassphraseForm({ mode }: { mode: PassphraseMode }) {
   const { t } = useTranslation();
   const { sync } = useServices();
   const isNew = mode === 'create' || mode === 'reset';
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(
       isNew ? newPassphraseFormSchema : passphraseFormSchema,
     ),
@@ -36,7 +36,8 @@ export function PassphraseForm({ mode }: { mode: PassphraseMode }) {
         control={control}
         name="passphrase"
         label={t('sync.passphrase')}
-        onSubmitEditing={isNew ? undefined : submitForm}
+        enterKeyHint={isNew ? 'next' : 'go'}
+        onSubmitEditing={isNew ? () => setFocus('confirmation') : submitForm}
       />
       {isNew && (
         <FormTextField

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import type { DecodeResult } from '../storage/versionedJson';
 import type { Cipher } from './cipher';
 import type { CloudReplica } from './CloudReplica';
@@ -126,11 +127,13 @@ export class Reconciler {
     const states = new Map<DocumentPath, RemoteState>();
     await Promise.all(
       [...this.replica.documents].map(async ([path, document]) => {
-        const source = this.log.findSource(path);
         const cached = this.remoteStates.get(path);
-        if (cached?.document === document) {
-          states.set(path, cached);
-        } else if (source && path !== KEY_DOCUMENT_PATH) {
+        if (cached && shallow(cached.document, document)) {
+          states.set(path, { ...cached, document });
+          return;
+        }
+        const source = this.log.findSource(path);
+        if (source && path !== KEY_DOCUMENT_PATH) {
           states.set(path, {
             document,
             revision: await this.decodeDocument(source, path, document),

@@ -146,10 +146,11 @@ export class SyncSession {
       return;
     }
     this.passTimer ??= setTimeout(() => {
-      this.passTimer = undefined;
-      this.enqueueTask(() => this.runPass()).catch(error =>
-        this.handleFailure(error),
-      );
+      this.enqueueTask(() => {
+        // Reset only now, so that at most one pass waits behind a slow one.
+        this.passTimer = undefined;
+        return this.runPass();
+      }).catch(error => this.handleFailure(error));
     }, PASS_DELAY_MS);
   }
 
@@ -162,21 +163,24 @@ export class SyncSession {
     if (!reconciler || this.isClosed) {
       return;
     }
+    // The pull misses an acknowledgement that arrives while it runs, so those paths wait for the next pass.
+    const inFlightPaths = new Set(this.uploadingPaths);
     await reconciler.pullRevisions();
     if (this.isClosed) {
       return;
     }
     const outgoingEntries = reconciler.listOutgoingEntries();
     outgoingEntries
-      .filter(entry => !this.uploadingPaths.has(entry.id))
+      .filter(entry => !inFlightPaths.has(entry.id))
       .forEach(entry => this.startUpload(reconciler, entry));
-    if (this.uploadingPaths.size > 0) {
+    const isSyncing = outgoingEntries.length > 0;
+    if (isSyncing) {
       this.startStallTimer();
     } else {
       this.clearStallTimer();
     }
     this.reportProgress(
-      this.uploadingPaths.size > 0 ? 'syncing' : 'synced',
+      isSyncing ? 'syncing' : 'synced',
       reconciler.countSkippedRecords(),
     );
   }
@@ -225,10 +229,10 @@ export class SyncSession {
   }
 
   private startStallTimer(): void {
-    this.stallTimer ??= setTimeout(
-      () => this.reportProgress('paused'),
-      STALL_TIMEOUT_MS,
-    );
+    this.stallTimer ??= setTimeout(() => {
+      this.stallTimer = undefined;
+      this.reportProgress('paused');
+    }, STALL_TIMEOUT_MS);
   }
 
   private clearStallTimer(): void {

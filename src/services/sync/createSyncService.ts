@@ -1,3 +1,4 @@
+import { FirebaseError } from 'firebase/app';
 import {
   onAuthStateChanged,
   signOut as signOutOfFirebase,
@@ -8,7 +9,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { FirebaseClients } from '../../platform/cloud';
 import type { Platform } from '../../platform/Platform';
-import { AppError, getErrorMessage } from '../../utils/errors';
+import { AppError, toAppError } from '../../utils/errors';
 import type { PlanService } from '../plan/createPlanService';
 import type { SecretService } from '../secrets/createSecretService';
 import type { StorageService } from '../storage/createStorageService';
@@ -187,11 +188,12 @@ export async function createSyncService(
         publishState();
       },
       onFailure(error) {
-        const detail = getErrorMessage(error);
         failure =
-          error instanceof AppError
-            ? error
-            : new AppError('syncRefused', detail, { detail });
+          error instanceof FirebaseError
+            ? new AppError('syncRefused', error.message, {
+                detail: error.message,
+              })
+            : toAppError(error);
         updateSession();
       },
     });
@@ -226,6 +228,10 @@ export async function createSyncService(
       request,
     );
     const clockOffsetMs = await measureClockOffset(signedInUser).catch(() => 0);
+    const previousAccountId = getAccount()?.accountId;
+    if (previousAccountId && previousAccountId !== signedInUser.uid) {
+      await secrets.deleteSecret('syncKey', previousAccountId);
+    }
     closeSession();
     await accounts.saveRecord({
       id: 'current',
