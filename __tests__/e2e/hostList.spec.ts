@@ -90,6 +90,53 @@ test('the tablet sidebar lists a terminal beside it', async ({
   ).toBeVisible();
 });
 
+test("editing a host from its terminal does not reuse another host's form", async ({
+  page,
+  openApp,
+  sshServer,
+  startProxy,
+}) => {
+  const proxy = await startProxy({ targetPort: sshServer.port });
+  await proxy.refuse();
+  await openApp({
+    hosts: [{ server: sshServer, port: proxy.port }, { name: 'nas' }],
+    device: 'tablet',
+  });
+  await getButton(getHostCard(page, 'Practice'), 'Terminal').tap();
+  await page.getByRole('tab', { name: 'Hosts' }).tap();
+  await getButton(getHostCard(page, 'nas'), 'Edit').tap();
+  await getButton(page.getByRole('navigation'), 'Terminal on Practice').tap();
+  await getButton(page, 'Edit host').tap();
+  await expect(getTextbox(page, 'Name')).toHaveValue('Practice');
+});
+
+test.describe('an unreadable host', () => {
+  const getNotice = page => page.getByText('1 saved item could not be read');
+
+  test.beforeEach(({ page, openApp }) =>
+    openApp({
+      beforeLaunch: () =>
+        page.evaluate(() =>
+          window.paguroDev.platform.storage.setMany({
+            'paguro/hosts/a': 'corrupt',
+          }),
+        ),
+    }),
+  );
+
+  test('is reported', async ({ page }) => {
+    await expect(getNotice(page)).toBeVisible();
+  });
+
+  test('stays dismissed after a change of tab', async ({ page }) => {
+    await getButton(page, 'Dismiss').tap();
+    await page.getByRole('tab', { name: 'Settings' }).tap();
+    await page.getByRole('tab', { name: 'Hosts' }).tap();
+    await expect(page.getByText('Add your first server')).toBeVisible();
+    await expect(getNotice(page)).toBeHidden();
+  });
+});
+
 test.describe('Groups', () => {
   test.beforeEach(async ({ page, openApp }) => {
     await openApp({ hosts: HOSTS.slice(1, 3) });

@@ -1,4 +1,5 @@
 import { createEmulatorAdmin } from '../support/emulatorAdmin';
+import { chooseFromMenu, openEditor, openFiles } from '../support/fileScreens';
 import { expect } from '../support/fixtures';
 import { getButton, getHostCard, getTextbox } from '../support/locators';
 import { ACCOUNT_PASSWORD, PASSPHRASE } from '../support/syncAccount';
@@ -47,6 +48,31 @@ test('a synced change of address asks before the saved password is sent', async 
   await expect(
     phone.getByRole('dialog', { name: 'Send the saved password?' }),
   ).toBeVisible();
+});
+
+test('a synced delete keeps a dirty editor tab', async ({
+  openSyncedApp,
+  sshServer,
+}) => {
+  sshServer.writeFile('notes.txt', 'saved');
+  const { page: phone } = await openSyncedApp({
+    hosts: [{ server: sshServer }],
+  });
+  const { page: tablet } = await openSyncedApp();
+  await openFiles(phone);
+  const editor = await openEditor(phone, 'notes.txt');
+  await editor.typeAtStart('un');
+  await expect(editor.unsavedDot).toBeVisible();
+  await getButton(phone, 'Back').tap();
+  await getButton(phone, 'Back').tap();
+
+  await chooseFromMenu(tablet, 'More', 'Delete host');
+  await getButton(tablet, 'Delete').tap();
+  await expect(phone.getByText('Add your first server')).toBeVisible();
+
+  await phone.getByRole('tab', { name: 'Open sessions' }).tap();
+  await phone.getByText('notes.txt').tap();
+  await expect(editor.content).toHaveText('unsaved');
 });
 
 test('an offline change shows Sync paused and is sent after a restart', async ({

@@ -8,11 +8,10 @@ import { AppText, Banner, Button, Sheet } from '../ui';
 
 export function UnreadableRecordsBanner() {
   const { t } = useTranslation();
-  const records = useStore(
-    useServices().storage.store,
-    state => state.unreadableRecords,
+  const { storage } = useServices();
+  const { unreadableRecords: records, dismissedCount } = useStore(
+    storage.store,
   );
-  const [dismissedCount, setDismissedCount] = useState(0);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
 
@@ -29,7 +28,7 @@ export function UnreadableRecordsBanner() {
           label: t('hosts.unreadable.details'),
           onPress: () => setIsSheetOpen(true),
         }}
-        onDismiss={() => setDismissedCount(records.length)}
+        onDismiss={storage.dismissUnreadableRecords}
       />
       {isSheetOpen && (
         <Sheet

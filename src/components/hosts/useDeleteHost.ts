@@ -6,7 +6,7 @@ import { useDialogs } from '../ui';
 /** Asks first. Resolves to whether the host was deleted. */
 export function useDeleteHost(): (host: Host) => Promise<boolean> {
   const { t } = useTranslation();
-  const { hosts } = useServices();
+  const { hosts, sync } = useServices();
   const { confirmAction } = useDialogs();
 
   return async host => {
@@ -14,13 +14,15 @@ export function useDeleteHost(): (host: Host) => Promise<boolean> {
       .listRecords()
       .filter(other => other.jumpHostId === host.id)
       .map(other => other.name);
-    const jumpWarning =
-      dependentNames.length > 0
-        ? t('hosts.deleteJumpWarning', { names: dependentNames.join(', ') })
-        : '';
+    const sentences = [
+      t('hosts.deleteMessage'),
+      sync.store.getState().account && t('hosts.deleteSyncWarning'),
+      dependentNames.length > 0 &&
+        t('hosts.deleteJumpWarning', { names: dependentNames.join(', ') }),
+    ];
     const isConfirmed = await confirmAction({
       title: t('hosts.deleteTitle', { name: host.name }),
-      message: `${t('hosts.deleteMessage')} ${jumpWarning}`.trim(),
+      message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -23,6 +23,7 @@ export const hosts = {
   deleteTitle: 'Delete “{{name}}”?',
   deleteMessage:
     'Its sessions will close, and its saved password, chats, tunnels and database connections will be removed.',
+  deleteSyncWarning: 'It will also be deleted on your synced devices.',
   deleteJumpWarning: 'It is the jump host of: {{names}}.',
   states: {
     closed: 'Disconnected',
@@ -87,6 +88,7 @@ export const hosts = {
     forgetPasswordMessage: 'You will be asked for it when you connect.',
     forget: 'Forget',
     sshKey: 'SSH key',
+    missingKey: 'Not on this device',
     chooseKey: 'Choose a key',
     generateKey: 'Generate a key',
     generatedKeyLabel: 'Paguro key {{number}}',

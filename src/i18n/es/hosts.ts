@@ -25,6 +25,7 @@ export const hosts: typeof en.hosts = {
   deleteTitle: '¿Eliminar «{{name}}»?',
   deleteMessage:
     'Se cerrarán sus sesiones y se borrarán su contraseña guardada, sus chats, sus túneles y sus conexiones a bases de datos.',
+  deleteSyncWarning: 'También se eliminará en tus dispositivos sincronizados.',
   deleteJumpWarning: 'Es el servidor de salto de: {{names}}.',
   states: {
     closed: 'Desconectado',
@@ -92,6 +93,7 @@ export const hosts: typeof en.hosts = {
     forgetPasswordMessage: 'Se te pedirá al conectar.',
     forget: 'Olvidar',
     sshKey: 'Clave SSH',
+    missingKey: 'No está en este dispositivo',
     chooseKey: 'Elige una clave',
     generateKey: 'Generar una clave',
     generatedKeyLabel: 'Clave de Paguro {{number}}',

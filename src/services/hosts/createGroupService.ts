@@ -4,8 +4,6 @@ import { normalizeSearchText } from '../../utils/normalizeSearchText';
 import type { StorageService } from '../storage/createStorageService';
 import { hostGroupSchema, type HostGroup } from './hostSchema';
 
-export type GroupService = Awaited<ReturnType<typeof createGroupService>>;
-
 const MAX_GROUP_NAME_LENGTH = 60;
 
 export function sortGroups(groups: Iterable<HostGroup>): HostGroup[] {

@@ -8,7 +8,7 @@ import type { StorageService } from '../storage/createStorageService';
 import { createPasswordStore } from './createPasswordStore';
 import { hostSchema, type Host, type HostFields } from './hostSchema';
 
-export const FREE_HOST_LIMIT = 2;
+const FREE_HOST_LIMIT = 2;
 
 export type HostService = Awaited<ReturnType<typeof createHostService>>;
 

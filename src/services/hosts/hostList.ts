@@ -24,7 +24,7 @@ interface HostFilter {
 
 const nameCollator = new Intl.Collator('en', { numeric: true });
 
-export function sortHosts(hosts: readonly Host[]): Host[] {
+function sortHosts(hosts: readonly Host[]): Host[] {
   return [...hosts].sort((a, b) => nameCollator.compare(a.name, b.name));
 }
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 export const protocolSchema = z.enum(['ssh', 'sftp', 'ftp']);
-export const authMethodSchema = z.enum(['password', 'key']);
 
 export const hostSchema = z.object({
   id: z.string(),
@@ -10,7 +9,7 @@ export const hostSchema = z.object({
   port: z.number().int().min(1).max(65535),
   protocol: protocolSchema,
   username: z.string(),
-  authMethod: authMethodSchema,
+  authMethod: z.enum(['password', 'key']),
   keyId: z.string().nullable(),
   groupId: z.string().nullable(),
   jumpHostId: z.string().nullable(),

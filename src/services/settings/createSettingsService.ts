@@ -28,7 +28,6 @@ export type SyncedSettings = Omit<
 >;
 export type LocalSettings = Omit<z.infer<typeof localSettingsSchema>, 'id'>;
 export type Settings = SyncedSettings & LocalSettings;
-export type SettingsService = Awaited<ReturnType<typeof createSettingsService>>;
 
 interface Dependencies {
   platform: Pick<Platform, 'device'>;

@@ -10,10 +10,17 @@ import type {
 
 export type StorageService = Awaited<ReturnType<typeof createStorageService>>;
 
+interface StorageState {
+  unreadableRecords: UnreadableRecord[];
+  /** How many of them the user has dismissed since launch. */
+  dismissedCount: number;
+}
+
 export async function createStorageService(keyValueStorage: KeyValueStorage) {
   const allKeys = await keyValueStorage.getAllKeys();
-  const store = createStore<{ unreadableRecords: UnreadableRecord[] }>(() => ({
+  const store = createStore<StorageState>(() => ({
     unreadableRecords: [],
+    dismissedCount: 0,
   }));
 
   /** Adds to the notice on the Hosts screen. For a file, `storageKey` is its path. */
@@ -31,6 +38,12 @@ export async function createStorageService(keyValueStorage: KeyValueStorage) {
     }));
   }
 
+  function dismissUnreadableRecords(): void {
+    store.setState(({ unreadableRecords }) => ({
+      dismissedCount: unreadableRecords.length,
+    }));
+  }
+
   /** Call once per collection name. */
   async function openCollection<T extends StoredRecord>(
     definition: CollectionDefinition<T>,
@@ -44,5 +57,10 @@ export async function createStorageService(keyValueStorage: KeyValueStorage) {
     return collection;
   }
 
-  return { store, openCollection, reportUnreadableRecords };
+  return {
+    store,
+    openCollection,
+    reportUnreadableRecords,
+    dismissUnreadableRecords,
+  };
 }

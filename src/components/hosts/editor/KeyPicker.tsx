@@ -66,7 +66,11 @@ export function KeyPicker({
     <>
       <SelectField<string | null>
         label={t('hosts.editor.sshKey')}
-        placeholder={t('hosts.editor.chooseKey')}
+        placeholder={
+          field.value
+            ? t('hosts.editor.missingKey')
+            : t('hosts.editor.chooseKey')
+        }
         hint={selectedKey && t('hosts.editor.keyHint')}
         error={translateFieldError(t, fieldState.error)}
         value={field.value}
