@@ -15,6 +15,18 @@ let hostId;
 const getHostPath = id =>
   `users/${phone.getState().account.accountId}/hosts/${id}`;
 
+/** Holds the next write until a newer edit from the tablet has reached the server. */
+function makeNextWriteStale(methodName) {
+  const write = CloudReplica.prototype[methodName];
+  return jest
+    .spyOn(CloudReplica.prototype, methodName)
+    .mockImplementationOnce(async function (...args) {
+      await tablet.renameHost(hostId, 'newer', HOUR_MS);
+      await tablet.waitUntilSynced();
+      return write.apply(this, args);
+    });
+}
+
 beforeEach(async () => {
   email = generateEmail();
   phone = await launchDevice();
@@ -87,14 +99,7 @@ test('an old offline edit does not overwrite a newer one', async () => {
 
 describe('after the rules refuse a stale write', () => {
   beforeEach(async () => {
-    const { writeDocument } = CloudReplica.prototype;
-    const writeSpy = jest.spyOn(CloudReplica.prototype, 'writeDocument');
-    // The tablet's newer edit reaches the server while the phone's write is in flight.
-    writeSpy.mockImplementationOnce(async function (path, document) {
-      await tablet.renameHost(hostId, 'newer', HOUR_MS);
-      await tablet.waitUntilSynced();
-      return writeDocument.call(this, path, document);
-    });
+    const writeSpy = makeNextWriteStale('writeDocument');
     await phone.renameHost(hostId, 'older');
     await waitUntil(() => writeSpy.mock.results.length > 0);
     await expect(writeSpy.mock.results[0].value).resolves.toBe(false);
@@ -112,17 +117,38 @@ describe('after the rules refuse a stale write', () => {
   });
 });
 
-test('each record of a large upload is written once', async () => {
-  const writeSpy = jest.spyOn(CloudReplica.prototype, 'writeDocument');
-  const { collection, getHost } = phone.services.hosts;
-  await collection.saveRecords(
-    Array.from({ length: 100 }, (_, index) => ({
-      ...getHost(hostId),
-      id: `host-${index}`,
-    })),
-  );
-  await phone.waitUntilSynced();
-  expect(writeSpy).toHaveBeenCalledTimes(100);
+describe('a large upload', () => {
+  const HOST_COUNT = 100;
+
+  /** Rewrites the shared host and adds copies of it. */
+  function saveHosts() {
+    const { collection, getHost } = phone.services.hosts;
+    return collection.saveRecords(
+      Array.from({ length: HOST_COUNT }, (_, index) => ({
+        ...getHost(hostId),
+        id: index === 0 ? hostId : `host-${index}`,
+        name: 'bulk',
+      })),
+    );
+  }
+
+  test('writes each record once', async () => {
+    const writeSpy = jest.spyOn(CloudReplica.prototype, 'writeDocuments');
+    await saveHosts();
+    await phone.waitUntilSynced();
+    expect(
+      writeSpy.mock.calls.flatMap(([documents]) => documents),
+    ).toHaveLength(HOST_COUNT);
+  });
+
+  test('skips a stale record and writes the rest', async () => {
+    makeNextWriteStale('writeDocuments');
+    await saveHosts();
+    const expectedNames = [...Array(HOST_COUNT - 1).fill('bulk'), 'newer'];
+    await tablet.waitForHostNames(expectedNames);
+    await phone.waitUntilSynced();
+    expect(phone.listHostNames()).toEqual(expectedNames);
+  });
 });
 
 test('an edit on a slow clock replaces the revision that it was made from', async () => {

@@ -1,11 +1,11 @@
 import { FirebaseError } from 'firebase/app';
 import {
   collection,
-  deleteDoc,
   doc,
   getDocFromServer,
   onSnapshot,
   setDoc,
+  writeBatch,
   type Firestore,
   type QuerySnapshot,
 } from 'firebase/firestore';
@@ -18,10 +18,17 @@ import {
   type SyncDocument,
 } from './syncDocument';
 
+/** The SDK sends at most this many writes per round trip. A batch counts as one. */
+const WRITE_PIPELINE_DEPTH = 10;
+
 interface Listener {
   onChange(): void;
   /** Firestore refused a subscription, which has ended. */
   onError(error: unknown): void;
+}
+
+function isPermissionDenied(error: unknown): boolean {
+  return error instanceof FirebaseError && error.code === 'permission-denied';
 }
 
 /** A live copy of one account's documents, as the server has confirmed them. */
@@ -58,10 +65,7 @@ export class CloudReplica {
     try {
       await setDoc(this.getReference(path), document);
     } catch (error) {
-      if (
-        !(error instanceof FirebaseError) ||
-        error.code !== 'permission-denied'
-      ) {
+      if (!isPermissionDenied(error)) {
         throw error;
       }
       // The rules refuse a stale write and a revoked account with the same code.
@@ -79,12 +83,48 @@ export class CloudReplica {
     return true;
   }
 
-  async deleteDocument(path: DocumentPath): Promise<void> {
-    await deleteDoc(this.getReference(path));
+  /** Skips the stale documents. */
+  async writeDocuments(
+    documents: [DocumentPath, SyncDocument][],
+  ): Promise<void> {
+    const isCommitted =
+      documents.length > WRITE_PIPELINE_DEPTH &&
+      (await this.commitBatch(documents));
+    if (!isCommitted) {
+      await Promise.all(
+        documents.map(([path, document]) => this.writeDocument(path, document)),
+      );
+    }
+  }
+
+  async deleteDocuments(paths: DocumentPath[]): Promise<void> {
+    const batch = writeBatch(this.firestore);
+    paths.forEach(path => batch.delete(this.getReference(path)));
+    await batch.commit();
   }
 
   close(): void {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
+  }
+
+  /** Resolves to `false`, with nothing written, if the rules refuse any document. */
+  private async commitBatch(
+    documents: [DocumentPath, SyncDocument][],
+  ): Promise<boolean> {
+    const batch = writeBatch(this.firestore);
+    documents.forEach(([path, document]) =>
+      batch.set(this.getReference(path), document),
+    );
+    try {
+      await batch.commit();
+    } catch (error) {
+      if (isPermissionDenied(error)) {
+        return false;
+      }
+      throw error;
+    }
+    documents.forEach(([path, document]) => this.storeIfNewer(path, document));
+    return true;
   }
 
   private getReference(path: DocumentPath) {

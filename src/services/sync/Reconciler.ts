@@ -63,18 +63,24 @@ export class Reconciler {
       .filter(entry => this.shouldPush(entry));
   }
 
-  async pushEntry(entry: LogEntry): Promise<void> {
-    const document = await encodeRevision(
-      this.cipher,
-      entry.id,
-      entry,
-      this.remoteStates.get(entry.id)?.document,
+  async pushEntries(entries: LogEntry[]): Promise<void> {
+    const documents: [DocumentPath, SyncDocument][] = [];
+    await Promise.all(
+      entries.map(async entry => {
+        const document = await encodeRevision(
+          this.cipher,
+          entry.id,
+          entry,
+          this.remoteStates.get(entry.id)?.document,
+        );
+        if (document.blob.length > MAX_BLOB_LENGTH) {
+          this.oversizedEntries.add(entry);
+        } else {
+          documents.push([entry.id, document]);
+        }
+      }),
     );
-    if (document.blob.length > MAX_BLOB_LENGTH) {
-      this.oversizedEntries.add(entry);
-    } else {
-      await this.replica.writeDocument(entry.id, document);
-    }
+    await this.replica.writeDocuments(documents);
   }
 
   countSkippedRecords(): SkippedCounts {

@@ -2,6 +2,7 @@ import { FirebaseError } from 'firebase/app';
 import type { Firestore } from 'firebase/firestore';
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { AppError } from '../../utils/errors';
+import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import type { SecretService } from '../secrets/createSecretService';
 import { createCipher, deriveKey, generateSalt } from './cipher';
 import { CloudReplica } from './CloudReplica';
@@ -18,6 +19,8 @@ import { Reconciler, type SkippedCounts } from './Reconciler';
 const PASS_DELAY_MS = 50;
 /** With no reply from the server for this long, sync is shown as paused. */
 const STALL_TIMEOUT_MS = 10_000;
+/** This many blobs of the maximum length fit in Firestore's 10 MiB request. */
+const MAX_BATCH_SIZE = 32;
 
 export type SessionPhase =
   | 'connecting'
@@ -113,7 +116,9 @@ export class SyncSession {
       );
       // A document that remains cannot be decrypted, so it is ignored or replaced.
       await Promise.allSettled(
-        obsoletePaths.map(path => this.replica.deleteDocument(path)),
+        splitIntoBatches(obsoletePaths, MAX_BATCH_SIZE).map(paths =>
+          this.replica.deleteDocuments(paths),
+        ),
       );
       await this.runPass();
     });
@@ -170,9 +175,12 @@ export class SyncSession {
       return;
     }
     const outgoingEntries = reconciler.listOutgoingEntries();
-    outgoingEntries
-      .filter(entry => !inFlightPaths.has(entry.id))
-      .forEach(entry => this.startUpload(reconciler, entry));
+    const unsentEntries = outgoingEntries.filter(
+      entry => !inFlightPaths.has(entry.id),
+    );
+    for (const entries of splitIntoBatches(unsentEntries, MAX_BATCH_SIZE)) {
+      this.startUpload(reconciler, entries);
+    }
     const isSyncing = outgoingEntries.length > 0;
     if (isSyncing) {
       this.startStallTimer();
@@ -185,13 +193,13 @@ export class SyncSession {
     );
   }
 
-  private startUpload(reconciler: Reconciler, entry: LogEntry): void {
-    this.uploadingPaths.add(entry.id);
+  private startUpload(reconciler: Reconciler, entries: LogEntry[]): void {
+    entries.forEach(entry => this.uploadingPaths.add(entry.id));
     void reconciler
-      .pushEntry(entry)
+      .pushEntries(entries)
       .catch(error => this.handleFailure(error))
       .finally(() => {
-        this.uploadingPaths.delete(entry.id);
+        entries.forEach(entry => this.uploadingPaths.delete(entry.id));
         this.handleServerActivity();
       });
   }
