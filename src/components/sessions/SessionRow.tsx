@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { useHost } from '../../hooks/useHost';
 import type { ListedSession } from '../../services/sessions/createSessionService';
+import { useCloseTab } from '../terminal/useCloseTab';
 import { IconButton, Row, useDialogs } from '../ui';
 import { SESSION_ICONS, STATE_TONES } from './sessionAppearance';
 
@@ -12,7 +13,8 @@ interface Props {
 
 export function SessionRow({ session, onOpen }: Props) {
   const { t } = useTranslation();
-  const { confirmAction, showError } = useDialogs();
+  const { showError } = useDialogs();
+  const closeTab = useCloseTab();
   const hostName = useHost(session.hostId)?.name ?? t('sessions.deletedHost');
   const kind = t(`sessions.kinds.${session.kind}`);
   const isTerminal = session.kind === 'terminal';
@@ -26,18 +28,9 @@ export function SessionRow({ session, onOpen }: Props) {
     : session.title || kind;
 
   async function closeSession() {
-    const endsRemoteProcesses = isTerminal && session.state !== 'closed';
-    const isConfirmed =
-      !endsRemoteProcesses ||
-      (await confirmAction({
-        title: t('sessions.closeTerminalTitle', { host: hostName }),
-        message: t('sessions.closeTerminalMessage'),
-        confirmLabel: t('common.close'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
-      await session.source.closeSession?.(session.id);
-    }
+    await (isTerminal
+      ? closeTab(session.id)
+      : session.source.closeSession?.(session.id));
   }
 
   return (

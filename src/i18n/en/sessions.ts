@@ -8,8 +8,6 @@ export const sessions = {
   deletedHost: 'Deleted host',
   name: '{{kind}} on {{host}}',
   close: 'Close {{session}}',
-  closeTerminalTitle: 'Close this terminal on {{host}}?',
-  closeTerminalMessage: 'Its shell and whatever runs in it will end.',
   newOutput: 'New output',
   kinds: {
     terminal: 'Terminal',

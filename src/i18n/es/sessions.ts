@@ -10,9 +10,6 @@ export const sessions: typeof en.sessions = {
   deletedHost: 'Servidor eliminado',
   name: '{{kind}} en {{host}}',
   close: 'Cerrar {{session}}',
-  closeTerminalTitle: '¿Cerrar esta terminal en {{host}}?',
-  closeTerminalMessage:
-    'Terminarán su shell y todo lo que se esté ejecutando en ella.',
   newOutput: 'Salida nueva',
   kinds: {
     terminal: 'Terminal',
