@@ -85,6 +85,18 @@ test('a failure on the device does not ask to sign in again', async () => {
   expect(tablet.getState().phase).toBe('failed');
 });
 
+test('an unreadable key asks for the passphrase', async () => {
+  const { accountId } = phone.getState().account;
+  await phone.platform.secureStorage.setItem(
+    `v1.syncKey.${accountId}`,
+    'corrupt',
+  );
+  await phone.restartApp();
+  await phone.signIn(email);
+  await phone.waitForPhase('needsPassphrase');
+  expect(phone.getState().error).toBeUndefined();
+});
+
 test('sync stops when Pro lapses', async () => {
   await phone.platform.controls.setEntitlement({ status: 'expired' });
   await phone.services.plan.verifyEntitlement();

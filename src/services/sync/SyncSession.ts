@@ -4,6 +4,7 @@ import { createTaskQueue } from '../../utils/createTaskQueue';
 import { AppError } from '../../utils/errors';
 import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import type { SecretService } from '../secrets/createSecretService';
+import { ignoreUnreadableSecret } from '../secrets/ignoreUnreadableSecret';
 import { createCipher, deriveKey, generateSalt } from './cipher';
 import { CloudReplica } from './CloudReplica';
 import type { LogEntry, RevisionLog } from './createRevisionLog';
@@ -213,7 +214,9 @@ export class SyncSession {
       return undefined;
     }
     if (this.unlocked?.keyBlob !== keyDocument.blob) {
-      const key = await secrets.getSecret('syncKey', accountId);
+      const key = await secrets
+        .getSecret('syncKey', accountId)
+        .catch(ignoreUnreadableSecret);
       const cipher = key === null ? null : await createCipher(key, accountId);
       if (!cipher || !(await verifyCipher(cipher, keyDocument))) {
         this.reportProgress(cipher ? 'passphraseChanged' : 'needsPassphrase');
