@@ -7,7 +7,7 @@ export const agents: typeof en.agents = {
     sessionGone:
       'Esta sesión ya no está en el servidor o no se puede reanudar. Tu historial se conserva y puedes seguir en una sesión nueva.',
     sessionBusy:
-      'Esta sesión está abierta en un terminal. Cierra allí el agente y vuelve a enviar tu mensaje.',
+      'Esta sesión está abierta en una terminal. Cierra allí el agente y vuelve a enviar tu mensaje.',
     sandboxUnavailable:
       'El entorno aislado de Codex no arranca en este servidor, así que no se ejecutó nada. Instala bubblewrap y permite los espacios de nombres de usuario sin privilegios, o usa Claude Code.',
     cliOutdated:
@@ -34,7 +34,7 @@ export const agentsErrors: typeof en.agentsErrors = {
   agentSessionNotStarted:
     'Este chat aún no tiene sesión. Envía un mensaje primero.',
   agentTerminalNeedsSignIn:
-    'Tu clave de API guardada solo sirve en el chat. Para continuar en el terminal, inicia sesión antes desde Configurar agente.',
+    'Tu clave de API guardada solo sirve en el chat. Para continuar en la terminal, inicia sesión antes desde Configurar agente.',
   agentTooManyImages:
     'Un mensaje admite hasta {{limit}} imágenes. Quita una primero.',
   apiKeyInvalid:
