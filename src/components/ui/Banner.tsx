@@ -7,6 +7,7 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 import { useToneColors, type Tone } from './useToneColors';
 
 interface Props {
@@ -31,6 +32,8 @@ export function Banner({
 }: Props) {
   const { t } = useTranslation();
   const { foreground, background } = useToneColors(tone);
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? message : undefined);
   return (
     <View
       style={[
@@ -45,8 +48,8 @@ export function Banner({
         <Icon size={18} color={foreground} />
       )}
       <AppText
-        role={tone === 'danger' ? 'alert' : 'status'}
-        aria-live="polite"
+        role={isError ? 'alert' : 'status'}
+        aria-live={isError ? undefined : 'polite'}
         variant="footnote"
         style={styles.message}
       >

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -16,6 +17,7 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText aria-hidden bold variant="footnote" color="secondary">
@@ -23,12 +25,7 @@ export function Field({
       </AppText>
       {children}
       {!!error && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="footnote"
-          color="danger"
-        >
+        <AppText role="alert" variant="footnote" color="danger">
           {error}
         </AppText>
       )}

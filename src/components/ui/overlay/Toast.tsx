@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { radii, spacing, useTheme } from '../../../theme';
 import { Banner } from '../Banner';
+import { useAnnouncement } from '../useAnnouncement';
 import { useOverlayStore } from './overlayStore';
 
 const CONFIRMATION_DURATION_MS = 2500;
@@ -20,11 +21,12 @@ export function Toast() {
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
 
+  // A danger `Banner` announces itself.
+  useAnnouncement(toast?.isError ? undefined : toast?.message);
   useEffect(() => {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => store.setState({ toast: null }),
       toast.isError ? ERROR_DURATION_MS : CONFIRMATION_DURATION_MS,
