@@ -17,8 +17,14 @@ const typeText = (terminal, text: string) =>
   terminal.channel.write(Buffer.from(text));
 
 /** Resolves once the sign-in shows its URL. */
-async function startSignIn(agent) {
-  const server = await fixture.startServer({ signedIn: [] });
+async function startSignIn(agent, { canDetach = true } = {}) {
+  const server = await fixture.startServer({
+    signedIn: [],
+    pathDirectories: ['tools'],
+  });
+  if (!canDetach) {
+    server.writeFile('tools/script', '#!/bin/sh\nexit 1', 0o755);
+  }
   const { device, proxy } = await fixture.openProxiedChat(agent, server);
   const { setup } = device.agents;
   const command = setup.buildSignInCommand(device.hostId, agent);
@@ -78,14 +84,18 @@ test("Codex's sign-in completes while the link is down", async () => {
   expect(await signIn.isSignedIn()).toBe(true);
 });
 
-test('Ctrl-C ends a sign-in', async () => {
-  const signIn = await startSignIn('agentA');
+test.each([true, false])(
+  'Ctrl-C ends a sign-in, with canDetach %s',
+  async canDetach => {
+    const signIn = await startSignIn('agentA', { canDetach });
+    expect(fixture.hasFile('.paguro/signIn', signIn.server)).toBe(canDetach);
 
-  await typeText(signIn.terminal, '\x03');
+    await typeText(signIn.terminal, '\x03');
 
-  expect(await waitForExitCode(signIn.terminal)).toBe(1);
-  expect(await signIn.isSignedIn()).toBe(false);
-});
+    expect(await waitForExitCode(signIn.terminal)).toBe(1);
+    expect(await signIn.isSignedIn()).toBe(false);
+  },
+);
 
 test('a new sign-in ends the previous one', async () => {
   const { device, server, terminal } = await startSignIn('agentA');

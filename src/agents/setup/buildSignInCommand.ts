@@ -23,9 +23,13 @@ tail -c +1 -f -s 0.2 --pid=$! output
 kill $input_pid
 [ "$(cat exit 2>/dev/null)" = 0 ] || { rm -rf "$PWD"; exit 1; }`;
 
-/** Detaching needs util-linux and GNU coreutils. Without them, the CLI runs in the terminal itself. */
+/**
+ * Detaching needs util-linux and GNU coreutils. Without them, the CLI runs in the terminal itself.
+ * The trap gives Ctrl-C an exit code, which tells it from a dropped link.
+ */
 const SIGN_IN_SCRIPT = `${SHOW_COMMAND}
-{ setsid -f true && script --version && tail --version; } >/dev/null 2>&1 || exec $2
+trap 'exit 1' INT
+{ setsid -f true && script --version && tail --version; } >/dev/null 2>&1 || { $2; exit; }
 umask 077
 directory=$HOME/.paguro/signIn/\${2%% *}
 mkdir -p "$directory" && cd "$directory" || exit
