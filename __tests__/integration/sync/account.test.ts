@@ -166,6 +166,17 @@ describe('after signing out with a queued change', () => {
     expect(await listCloudDocuments(phone)).toHaveLength(3);
   });
 
+  test('returning to the first account keeps an edit made under the second', async () => {
+    await phone.createAccount(generateEmail());
+    await phone.services.sync.adoptForeignRecords(
+      phone.getState().account.accountId,
+    );
+    await phone.renameHost(hostId, 'renamed');
+    await phone.services.sync.signOut();
+    await phone.joinAccount(email);
+    expect(phone.listHostNames()).toEqual(['queued', 'renamed']);
+  });
+
   test('the same account receives it at the next sign-in', async () => {
     await phone.joinAccount(email);
     await tablet.joinAccount(email);

@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { splitIntoBatches } from '../../utils/splitIntoBatches';
 import type { KeyValueStorage } from '../KeyValueStorage';
 
 /** AsyncStorage binds one SQL variable per key, and Android 11's SQLite allows 999. */
@@ -10,11 +11,7 @@ function mapBatches<Item, Result>(
   items: Item[],
   processBatch: (batch: Item[]) => Promise<Result>,
 ): Promise<Result[]> {
-  const results = [];
-  for (let start = 0; start < items.length; start += MAX_BATCH_SIZE) {
-    results.push(processBatch(items.slice(start, start + MAX_BATCH_SIZE)));
-  }
-  return Promise.all(results);
+  return Promise.all(splitIntoBatches(items, MAX_BATCH_SIZE).map(processBatch));
 }
 
 export const keyValueStorage: KeyValueStorage = {

@@ -101,8 +101,12 @@ export class Reconciler {
     revision: Revision,
   ): boolean {
     const entry = this.log.entries.getRecord(path);
-    if (entry?.accountId !== this.replica.accountId) {
+    if (!entry) {
       return true;
+    }
+    if (entry.accountId !== this.replica.accountId) {
+      // A newer edit made under another account stays, until the user adds it to this one.
+      return entry.content === null || revision.editedAt >= entry.editedAt;
     }
     const isCloudPreferred =
       revision.editedAt === entry.editedAt
