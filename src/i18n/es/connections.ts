@@ -121,6 +121,6 @@ export const connectionsErrors: typeof en.connectionsErrors = {
   commandHasNullByte:
     'El texto contiene un carácter nulo. Quítalo e inténtalo de nuevo.',
   commandOutputTooLarge:
-    'La respuesta del servidor supera los {{limit}} MB. Usa el terminal para esto.',
+    'La respuesta del servidor supera los {{limit}} MB. Usa la terminal para esto.',
   commandCancelled: 'Se canceló el comando.',
 };

@@ -1,10 +1,10 @@
 import type * as en from '../en/terminal';
 
 export const terminal: typeof en.terminal = {
-  page: 'Pantalla del terminal',
-  input: 'Entrada del terminal',
+  page: 'Pantalla de la terminal',
+  input: 'Entrada de la terminal',
   tabs: {
-    list: 'Pestañas del terminal',
+    list: 'Pestañas de la terminal',
     open: 'Nueva pestaña',
     close: 'Cerrar pestaña',
     closeTitle: '¿Cerrar {{name}}?',
@@ -23,14 +23,14 @@ export const terminal: typeof en.terminal = {
   status: {
     connecting: 'Conectando con {{name}}…',
     inputDropped: 'Las teclas no se envían.',
-    failed: 'No se pudo abrir un terminal',
+    failed: 'No se pudo abrir una terminal',
     editHost: 'Editar servidor',
     ended: 'La sesión ha terminado.',
     endedWithCode: 'La sesión terminó con el código de salida {{exitCode}}.',
     restart: 'Reiniciar',
   },
   menu: {
-    open: 'Opciones del terminal',
+    open: 'Opciones de la terminal',
     largerText: 'Texto más grande',
     smallerText: 'Texto más pequeño',
   },
@@ -62,7 +62,7 @@ export const terminal: typeof en.terminal = {
   },
   find: {
     open: 'Buscar',
-    field: 'Buscar en el terminal',
+    field: 'Buscar en la terminal',
     older: 'Coincidencia anterior',
     newer: 'Coincidencia siguiente',
     close: 'Cerrar búsqueda',
