@@ -20,7 +20,10 @@ test('matches do not depend on where chunks end', () => {
   fc.assert(
     fc.property(
       fc.array(match),
-      fc.integer({ min: 1, max: 20 }),
+      fc.oneof(
+        fc.integer({ min: 1, max: 20 }),
+        fc.integer({ min: 21, max: 500 }),
+      ),
       (matches, chunkSize) => {
         const lines = matches.map(
           ({ path, line, text }) => `./${path}\0${line}:${text}\n`,
@@ -30,6 +33,12 @@ test('matches do not depend on where chunks end', () => {
     ),
     { seed: 1 },
   );
+});
+
+test('a match in the same chunk as the header is read', () => {
+  expect(parseOutput('./a\x001:x\n')).toEqual([
+    { path: 'a', line: 1, text: 'x' },
+  ]);
 });
 
 test('a minified line is clipped, and the next match is read', () => {

@@ -19,11 +19,14 @@ export class MatchParser {
   private offset = 0;
 
   pushChunk(chunk: Uint8Array): void {
-    this.buffer =
-      this.buffer.slice(this.offset) +
-      this.decoder.decode(chunk, { stream: true });
-    this.offset = 0;
+    this.buffer += this.decoder.decode(chunk, { stream: true });
     while (this.readNextPart()) {}
+    this.discardConsumedInput();
+  }
+
+  private discardConsumedInput(): void {
+    this.buffer = this.buffer.slice(this.offset);
+    this.offset = 0;
   }
 
   /** Returns `false` when it needs more input. */
@@ -45,6 +48,8 @@ export class MatchParser {
 
   private readHeader(): boolean {
     this.directory = this.consumePattern(HEADER)[0] ?? '';
+    // LOCATION matches at the start of the buffer or of a line, and the header ends with a NUL.
+    this.discardConsumedInput();
     return this.directory !== '';
   }
 
