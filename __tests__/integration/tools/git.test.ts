@@ -59,6 +59,14 @@ rm package.json; mkdir docs; echo new > docs/new.txt`);
     });
   });
 
+  test('does not lock and rewrite the index', async () => {
+    const readChecksum = () => runInProject('cksum .git/index');
+    await runInProject('touch -t 200101010000 README.md');
+    const checksum = await readChecksum();
+    await fetchStatus();
+    expect(await readChecksum()).toBe(checksum);
+  });
+
   test('counts commits ahead and behind', async () => {
     await divergeBranches('a', 'b');
     await runInProject('git commit -q --allow-empty -m more');

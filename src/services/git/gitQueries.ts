@@ -8,7 +8,9 @@ import type { GitChange, GitDiff, GitStatus } from './types';
 const MAX_OUTPUT_BYTES = 1024 * 1024;
 const EXIT_CODE_SUFFIX = /\0(\d+)$/;
 
-const STATUS_SCRIPT = `git rev-parse --show-toplevel && printf '\\0' && {
+/** By default, `git status` locks the index, which fails a `git add` that runs at the same time. */
+const STATUS_SCRIPT = `export GIT_OPTIONAL_LOCKS=0
+git rev-parse --show-toplevel && printf '\\0' && {
   git -c log.showSignature=false log -1 --format='%h %s' 2>/dev/null
   printf '\\0'
   git -c core.quotePath=true -c status.relativePaths=false status --porcelain=v2 --branch -uall
