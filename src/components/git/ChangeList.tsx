@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type {
@@ -11,7 +11,10 @@ import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../theme';
 import { AppText, Button, SectionHeading } from '../ui';
 import { ChangeRow } from './ChangeRow';
 
+export type ChangeListRef = FlashListRef<ListItem>;
+
 interface Props {
+  ref: Ref<ChangeListRef>;
   changes: GitChange[];
   header: ReactElement;
   onOpen(change: GitChange): void;
@@ -47,7 +50,7 @@ function listItems(changes: GitChange[]): ListItem[] {
   });
 }
 
-export function ChangeList({ changes, header, onOpen, onRun }: Props) {
+export function ChangeList({ ref, changes, header, onOpen, onRun }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const items = useMemo(() => listItems(changes), [changes]);
@@ -89,6 +92,7 @@ export function ChangeList({ changes, header, onOpen, onRun }: Props) {
 
   return (
     <FlashList
+      ref={ref}
       data={items}
       keyExtractor={item => item.key}
       getItemType={item => item.type}

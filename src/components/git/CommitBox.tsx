@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { useDraft } from '../../hooks/useDraft';
 import { useServices } from '../../hooks/useServices';
 import { translateError } from '../../i18n/translateError';
@@ -12,15 +13,34 @@ interface Props {
   repository: RepositoryKey;
   isBusy: boolean;
   onRun(operation: GitOperation): void;
+  /** The keyboard has opened for the message. iOS does not scroll a multiline input into view. */
+  onKeyboardShow(): void;
 }
 
-export function CommitBox({ repository, isBusy, onRun }: Props) {
+export function CommitBox({
+  repository,
+  isBusy,
+  onRun,
+  onKeyboardShow,
+}: Props) {
   const { t } = useTranslation();
   const { drafts } = useServices().git;
   const { text, saveError, setText } = useDraft(drafts, repository);
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (inputRef.current?.isFocused()) {
+        onKeyboardShow();
+      }
+    });
+    return () => subscription.remove();
+  }, [onKeyboardShow]);
+
   return (
     <Section padded>
       <TextField
+        ref={inputRef}
         multiline
         autoCorrect
         spellCheck

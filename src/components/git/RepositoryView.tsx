@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -12,7 +12,7 @@ import { radii, spacing } from '../../theme';
 import { Banner } from '../ui';
 import { ActivityBanner } from './ActivityBanner';
 import { BranchCard } from './BranchCard';
-import { ChangeList } from './ChangeList';
+import { ChangeList, type ChangeListRef } from './ChangeList';
 import { CommitBox } from './CommitBox';
 
 interface Props {
@@ -30,6 +30,8 @@ export function RepositoryView({
 }: Props) {
   const { t } = useTranslation();
   const { git } = useServices();
+  const listRef = useRef<ChangeListRef>(null);
+  const commitBoxOffsetRef = useRef(0);
   const subject = status.rootDirectory;
   const repository = { hostId, subject };
   const activity = useStore(git.store, () => git.getActivity(repository));
@@ -49,19 +51,37 @@ export function RepositoryView({
     [git, hostId, subject, onRefresh],
   );
 
+  function scrollToCommitBox() {
+    listRef.current?.scrollToOffset({
+      offset: commitBoxOffsetRef.current,
+      animated: true,
+    });
+  }
+
   return (
     <>
       <ScrollView style={styles.activity}>
         <ActivityBanner repository={repository} activity={activity} />
       </ScrollView>
       <ChangeList
+        ref={listRef}
         changes={status.changes}
         onOpen={onOpenChange}
         onRun={controls.onRun}
         header={
           <View style={styles.header}>
             <BranchCard {...controls} status={status} />
-            <CommitBox {...controls} repository={repository} />
+            <View
+              onLayout={event => {
+                commitBoxOffsetRef.current = event.nativeEvent.layout.y;
+              }}
+            >
+              <CommitBox
+                {...controls}
+                repository={repository}
+                onKeyboardShow={scrollToCommitBox}
+              />
+            </View>
             {status.isTruncated && (
               <Banner rounded tone="warning" message={t('git.truncated')} />
             )}
