@@ -97,6 +97,24 @@ test('names a port that another program holds', async () => {
   expect(getStatus(tunnel).error.code).toBe('tunnelPortBusy');
 });
 
+test('starts on a port that is released just after the first attempt', async () => {
+  const localPort = await findFreePort();
+  const closingServer = net.createServer().unref();
+  await listenOnLoopback(closingServer, localPort);
+  const tunnel = await startTunnel({ localPort }, 'closed');
+  const { listen } = net.Server.prototype;
+  jest
+    .spyOn(net.Server.prototype, 'listen')
+    .mockImplementationOnce(function (options) {
+      return listen
+        .call(this, options)
+        .once('error', () => closingServer.close());
+    });
+  app.tunnels.startTunnel(tunnel);
+  await waitForState(tunnel, 'connected');
+  expect(String(await exchangeBytes(tunnel, 'ping'))).toBe('ping');
+});
+
 test('two active tunnels cannot share a local port', async () => {
   const { localPort } = await startTunnel();
   const second = await startTunnel({ localPort }, 'closed');

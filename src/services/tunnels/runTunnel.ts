@@ -1,11 +1,14 @@
 import type { PortForward } from '../../platform/remote/forward';
-import { toAppError, type AppError } from '../../utils/errors';
+import { hasErrorCode, toAppError, type AppError } from '../../utils/errors';
 import type {
   ConnectionLease,
   ConnectionState,
   ConnectionStatus,
 } from '../connections/types';
 import type { Tunnel } from './tunnelSchema';
+
+/** Android closes a listener on another thread, so a restarted tunnel can find its own port busy. */
+const LISTEN_RETRY_DELAY_MS = 200;
 
 interface TunnelListener {
   /** `connected` means that the local port is open. */
@@ -25,7 +28,10 @@ export function runTunnel(
   let isStopped = false;
   let forward: PortForward | undefined;
 
-  async function openForward(status: ConnectionStatus): Promise<void> {
+  async function openForward(
+    status: ConnectionStatus,
+    canRetry = true,
+  ): Promise<void> {
     // A forward closes with its login, and its errors from then on mean nothing.
     const isCurrent = () => !isStopped && lease.getStatus() === status;
     const reportTargetResult = (error: AppError | null) => {
@@ -55,7 +61,16 @@ export function runTunnel(
         await openedForward.close();
       }
     } catch (error) {
-      reportFailure(error);
+      if (canRetry && hasErrorCode(error, 'tunnelPortBusy')) {
+        await new Promise<void>(resolve =>
+          setTimeout(resolve, LISTEN_RETRY_DELAY_MS),
+        );
+        if (isCurrent()) {
+          await openForward(status, false);
+        }
+      } else {
+        reportFailure(error);
+      }
     }
   }
 
