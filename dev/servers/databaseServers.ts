@@ -68,7 +68,7 @@ async function startPostgres({ account, port, requiresTls }: ScratchInstance) {
   });
 }
 
-async function startMariadb({ account, port }: ScratchInstance) {
+async function startMariadb({ account, port, requiresTls }: ScratchInstance) {
   const commonArgs = [
     '--no-defaults',
     `--datadir=${account.resolvePath('data')}`,
@@ -86,7 +86,7 @@ async function startMariadb({ account, port }: ScratchInstance) {
   const initPath = account.writeFile(
     'init.sql',
     `CREATE DATABASE practice CHARACTER SET utf8mb4;
-GRANT ALL ON *.* TO '${account.username}'@'%' IDENTIFIED BY '${account.password}';
+GRANT ALL ON *.* TO '${account.username}'@'%' IDENTIFIED BY '${account.password}' REQUIRE ${requiresTls ? 'SSL' : 'NONE'};
 `,
   );
   return startProcess({
@@ -103,7 +103,7 @@ GRANT ALL ON *.* TO '${account.username}'@'%' IDENTIFIED BY '${account.password}
   });
 }
 
-/** Starts the installed server on loopback, unprivileged. `requiresTls` applies to PostgreSQL. */
+/** Starts the installed server on loopback, unprivileged. */
 export async function startScratchDatabase(
   engine: DatabaseEngine,
   { requiresTls = false } = {},

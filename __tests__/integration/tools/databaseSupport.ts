@@ -57,6 +57,16 @@ export function setUpDatabase(engine) {
       }
       return name;
     },
+    /** The function inserts its argument into `table`, and returns it. */
+    async createWritingFunction(table: string) {
+      const name = reserveName('FUNCTION');
+      const body =
+        engine === 'postgres'
+          ? `LANGUAGE sql AS $$ INSERT INTO ${table} VALUES (x); SELECT x $$`
+          : `DETERMINISTIC BEGIN INSERT INTO ${table} VALUES (x); RETURN x; END`;
+      await runSql(`CREATE FUNCTION ${name}(x int) RETURNS int ${body}`);
+      return name;
+    },
     countRows: async (source: string) =>
       Number((await runSql(`SELECT count(*) FROM ${source}`))[0][0]),
     /** A statement that runs for a minute, with text that no other has. */

@@ -50,6 +50,14 @@ test('words leave out strings and comments', () => {
   expect(words).toEqual(['SELECT', 'FROM', 'T']);
 });
 
+test('calledNames has quoted and qualified functions, and no columns', () => {
+  const [{ calledNames }] = splitStatements(
+    'SELECT a, app.b /* c */ (1), "d"(2), e + (3)',
+    'postgres',
+  );
+  expect(calledNames).toEqual(['B', 'D']);
+});
+
 test.each(['postgres', 'mysql'])('%s never splits inside a string', engine => {
   const text = fc.string({ unit: fc.constantFrom(...';\'"`\\$-/*#(\n e') });
   const quote = (value: string) =>

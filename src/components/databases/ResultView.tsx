@@ -11,6 +11,9 @@ import { ResultGrid } from './ResultGrid';
 
 function describeResult(t: TFunction, result: StatementResult): string {
   const count = result.rows.length;
+  if (result.hadNoTransaction) {
+    return t('databases.noTransaction', { command: result.command });
+  }
   if (result.isTruncated) {
     return t('databases.truncated', { count });
   }
@@ -22,11 +25,14 @@ function describeResult(t: TFunction, result: StatementResult): string {
     : t('databases.succeeded', { command: result.command });
 }
 
-/** The last result with rows or a row count, so that a closing COMMIT does not hide it. */
+/** The last result with rows, a row count or a warning, so that a closing COMMIT does not hide it. */
 function findInitialIndex(results: StatementResult[]): number {
   const index = results
     .map(
-      result => result.columns.length > 0 || result.affectedRowCount !== null,
+      result =>
+        result.columns.length > 0 ||
+        result.affectedRowCount !== null ||
+        result.hadNoTransaction,
     )
     .lastIndexOf(true);
   return index < 0 ? results.length - 1 : index;
@@ -55,6 +61,7 @@ export function ResultView({ results }: { results: StatementResult[] }) {
   if (!result) {
     return null;
   }
+  const isWarning = result.isTruncated || result.hadNoTransaction;
   const chooseAction = {
     label: t('databases.result', { number: index + 1, total: results.length }),
     onPress: chooseResult,
@@ -62,8 +69,8 @@ export function ResultView({ results }: { results: StatementResult[] }) {
   return (
     <>
       <Banner
-        tone={result.isTruncated ? 'warning' : 'success'}
-        icon={result.isTruncated ? undefined : CircleCheck}
+        tone={isWarning ? 'warning' : 'success'}
+        icon={isWarning ? undefined : CircleCheck}
         message={describeResult(t, result)}
         action={results.length > 1 ? chooseAction : undefined}
       />

@@ -43,6 +43,7 @@ export const databases = {
   affectedRowCount_one: '{{count}} row affected',
   affectedRowCount_other: '{{count}} rows affected',
   succeeded: '{{command}} succeeded',
+  noTransaction: '{{command}} changed nothing: no transaction was open.',
   truncated: 'Truncated: only the first {{count}} rows are shown.',
   clipped: 'Values longer than {{limit}} characters are cut short.',
   inTransaction: 'A transaction is open. End it with COMMIT or ROLLBACK.',
@@ -62,6 +63,8 @@ export const databasesErrors = {
   databasePasswordRequired:
     'This database asks for a password. Edit the connection and enter it.',
   databaseLoginRefused: 'The database refused the login.\n{{detail}}',
+  databaseAccessDenied:
+    'The database refused the login. Check the username and password. If they are right, the account may require TLS, which Paguro does not support for databases.\n{{detail}}',
   databaseRequiresTls:
     '{{address}} does not allow this login without TLS, which Paguro does not support for databases. Allow it from the SSH server, and connect through SSH.\n{{detail}}',
   databaseHandshakeFailed:

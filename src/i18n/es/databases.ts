@@ -47,6 +47,8 @@ export const databases: typeof en.databases = {
   affectedRowCount_one: '{{count}} fila afectada',
   affectedRowCount_other: '{{count}} filas afectadas',
   succeeded: '{{command}} se completó',
+  noTransaction:
+    '{{command}} no cambió nada: no había una transacción abierta.',
   truncated: 'Truncado: solo se muestran las primeras {{count}} filas.',
   clipped: 'Los valores de más de {{limit}} caracteres aparecen recortados.',
   inTransaction:
@@ -67,6 +69,8 @@ export const databasesErrors: typeof en.databasesErrors = {
   databasePasswordRequired:
     'Esta base de datos pide una contraseña. Edita la conexión y escríbela.',
   databaseLoginRefused: 'La base de datos rechazó el acceso.\n{{detail}}',
+  databaseAccessDenied:
+    'La base de datos rechazó el acceso. Revisa el usuario y la contraseña. Si son correctos, puede que la cuenta exija TLS, y Paguro no admite TLS en bases de datos.\n{{detail}}',
   databaseRequiresTls:
     '{{address}} no permite este acceso sin TLS, y Paguro no admite TLS en bases de datos. Permítelo desde el servidor SSH y conecta por SSH.\n{{detail}}',
   databaseHandshakeFailed:

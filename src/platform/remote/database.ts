@@ -29,6 +29,8 @@ export interface StatementResult {
   /** A value was longer than `MAX_CELL_LENGTH`. */
   hasClippedCells: boolean;
   affectedRowCount: number | null;
+  /** A COMMIT or ROLLBACK with nothing to end, as after a reconnect. Servers report it as a success. */
+  hadNoTransaction: boolean;
 }
 
 export interface QueryOutcome {

@@ -2,7 +2,7 @@ import type { Buffer } from 'buffer';
 import type { Connection, Submittable } from 'pg';
 import type { Cell, StatementResult } from '../../platform/remote/database';
 import { createDeferred } from '../../utils/createDeferred';
-import { containsWord, isSelect, type Statement } from './splitStatements';
+import { isSelect, type Statement } from './splitStatements';
 import {
   appendRow,
   createResult,
@@ -10,21 +10,31 @@ import {
 } from './statementResult';
 
 const SELECT_PORTAL = 'paguro_result';
-/** NULL until the transaction writes. Exists since PostgreSQL 10. */
-const WRITE_CHECK_SQL = 'SELECT pg_catalog.txid_current_if_assigned()';
-const WRITE_KEYWORDS = ['INSERT', 'UPDATE', 'DELETE', 'MERGE'];
+/**
+ * Whether the transaction has written (PostgreSQL 10 or later), or the JSON array $1 names a
+ * volatile function. The listed volatile functions have no side effects.
+ */
+const SIDE_EFFECT_CHECK_SQL = `SELECT pg_catalog.txid_current_if_assigned() IS NOT NULL OR EXISTS (
+  SELECT FROM pg_catalog.pg_proc
+  WHERE provolatile = 'v'
+    AND upper(proname::text COLLATE "default") IN (SELECT json_array_elements_text($1::json))
+    AND proname NOT IN ('random', 'gen_random_uuid', 'clock_timestamp', 'system', 'bernoulli'))`;
+const WRITING_CTE =
+  /^WITH .*\b((INSERT|MERGE) INTO|DELETE FROM|UPDATE .* SET) /;
 const AFFECTED_ROWS_TAG = /^(?:INSERT \d+|UPDATE|DELETE|MERGE|COPY) (\d+)$/;
 
 /** The server computes a select's rows on demand, and runs anything else to its end first. */
 function isLazilyEvaluated(statement: Statement): boolean {
-  const hasWritingCte =
-    statement.words[0] === 'WITH' && containsWord(statement, WRITE_KEYWORDS);
-  return isSelect(statement) && !hasWritingCte;
+  return isSelect(statement) && !WRITING_CTE.test(statement.words.join(' '));
 }
 
-function sendStatement(connection: Connection, text: string, portal = '') {
+function sendStatement(
+  connection: Connection,
+  text: string,
+  { portal = '', values = [] }: { portal?: string; values?: string[] } = {},
+) {
   connection.parse({ name: '', text, types: [] }, true);
-  connection.bind({ portal }, true);
+  connection.bind({ portal, values }, true);
   connection.describe({ type: 'P', name: portal }, true);
   connection.execute({ portal, rows: String(REQUESTED_ROW_COUNT) }, true);
 }
@@ -33,15 +43,15 @@ function sendStatement(connection: Connection, text: string, portal = '') {
  * One PostgreSQL statement, limited by the row count of the protocol's Execute message. It
  * implements pg's interface for custom queries, as pg-cursor does.
  *
- * A select can write through the functions that it calls. So a second statement checks for
- * writes, and if there are any, the server computes the remaining rows without sending them.
+ * A select can have side effects through the functions that it calls. So a second statement checks
+ * for them, and if there may be any, the server computes the remaining rows without sending them.
  */
 export class CappedQuery implements Submittable {
   readonly completion = createDeferred<StatementResult>();
   private readonly result: StatementResult;
-  private phase: 'statement' | 'writeCheck' | 'closing' = 'statement';
+  private phase: 'statement' | 'sideEffectCheck' | 'closing' = 'statement';
   private isSyncSent = false;
-  private hasWritten = false;
+  private hasSideEffects = false;
 
   constructor(private readonly statement: Statement) {
     this.result = createResult(statement);
@@ -49,8 +59,10 @@ export class CappedQuery implements Submittable {
 
   submit(connection: Connection): void {
     if (isLazilyEvaluated(this.statement)) {
-      sendStatement(connection, this.statement.text, SELECT_PORTAL);
-      sendStatement(connection, WRITE_CHECK_SQL);
+      sendStatement(connection, this.statement.text, { portal: SELECT_PORTAL });
+      sendStatement(connection, SIDE_EFFECT_CHECK_SQL, {
+        values: [JSON.stringify(this.statement.calledNames)],
+      });
       connection.flush();
     } else {
       // Sync commits. Sending it now means that no lock waits for a phone that has lost its link.
@@ -69,7 +81,7 @@ export class CappedQuery implements Submittable {
     if (this.phase === 'statement') {
       appendRow(this.result, fields);
     } else {
-      this.hasWritten = fields[0] !== null;
+      this.hasSideEffects = fields[0] === 't';
     }
   }
 
@@ -118,15 +130,15 @@ export class CappedQuery implements Submittable {
 
   private advancePhase(connection: Connection): void {
     if (this.phase === 'statement') {
-      this.phase = this.isSyncSent ? 'closing' : 'writeCheck';
-    } else if (this.phase === 'writeCheck') {
+      this.phase = this.isSyncSent ? 'closing' : 'sideEffectCheck';
+    } else if (this.phase === 'sideEffectCheck') {
       this.phase = 'closing';
       this.closeSelect(connection);
     }
   }
 
   private closeSelect(connection: Connection): void {
-    if (!this.hasWritten) {
+    if (!this.hasSideEffects) {
       // There is no commit that could fail, so the result does not wait another round trip.
       this.completion.resolve(this.result);
     } else if (this.result.isTruncated) {

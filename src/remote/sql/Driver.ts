@@ -3,6 +3,7 @@ import type {
   DatabaseOptions,
   StatementResult,
 } from '../../platform/remote/database';
+import type { ErrorCode } from '../../utils/errors';
 import type { Statement } from './splitStatements';
 
 export interface DriverSession {
@@ -22,6 +23,5 @@ export interface Driver {
   ): Promise<DriverSession>;
   /** The server's own text, or `null` for an error that the server did not send. */
   formatServerError(error: unknown): string | null;
-  /** Matches the text with which the server refuses a login without TLS. */
-  tlsRequiredPattern: RegExp;
+  classifyLoginRefusal(serverText: string): ErrorCode;
 }

@@ -21,10 +21,14 @@ const SIDE_EFFECT_KEYWORDS = [
   'SHARE',
   'NEXT',
   'NEXTVAL',
+  'SETVAL',
+  'GET_LOCK',
+  'RELEASE_LOCK',
 ];
 const WRITE_COMMANDS = ['INSERT', 'UPDATE', 'DELETE', 'REPLACE'];
+/** LIMIT overrides the session's `sql_select_limit`. */
 const LIST_FUNCTIONS_SQL =
-  "SELECT ROUTINE_NAME FROM information_schema.ROUTINES WHERE ROUTINE_TYPE = 'FUNCTION'";
+  "SELECT ROUTINE_NAME FROM information_schema.ROUTINES WHERE ROUTINE_TYPE = 'FUNCTION' LIMIT 1000000";
 
 export function runInternalQuery<Result>(
   connection: Connection,
@@ -43,6 +47,12 @@ export function runInternalQuery<Result>(
  */
 export class MysqlSession implements DriverSession {
   private storedFunctionNames: string[] = [];
+  /** Called by a select that succeeded, so no function that is created later can be meant. */
+  private readonly resolvedNames = new Set([
+    'COUNT',
+    'ROW_COUNT',
+    'FOUND_ROWS',
+  ]);
   private isSelectLimitSet = false;
   private serverStatus = 0;
 
@@ -66,16 +76,20 @@ export class MysqlSession implements DriverSession {
   }
 
   async runStatement(statement: Statement): Promise<StatementResult[]> {
+    // A query of ours before SHOW WARNINGS or SELECT ROW_COUNT() would change their results.
+    const readsTable = containsWord(statement, ['FROM', 'TABLE']);
+    const calledNames =
+      readsTable && isSelect(statement) ? statement.calledNames : [];
+    if (calledNames.some(name => !this.resolvedNames.has(name))) {
+      await this.loadStoredFunctionNames();
+    }
     const isReadOnly = this.isReadOnly(statement);
-    // A SET before SHOW WARNINGS or SELECT ROW_COUNT() would change their results.
-    if (!isReadOnly || containsWord(statement, ['FROM', 'TABLE'])) {
+    if (!isReadOnly || readsTable) {
       await this.setSelectLimit(isReadOnly);
     }
     try {
       const results = await this.collectResults(statement, isReadOnly);
-      if (!isReadOnly && containsWord(statement, ['FUNCTION'])) {
-        await this.loadStoredFunctionNames();
-      }
+      calledNames.forEach(name => this.resolvedNames.add(name));
       // mysql2 reports no status after rows, and with autocommit off, they can open a transaction.
       if (!isReadOnly && results.at(-1)?.columns.length) {
         await this.refreshServerStatus();

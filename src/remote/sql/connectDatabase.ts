@@ -30,9 +30,7 @@ function classifyLoginError(
     });
   }
   return new AppError(
-    driver.tlsRequiredPattern.test(detail)
-      ? 'databaseRequiresTls'
-      : 'databaseLoginRefused',
+    driver.classifyLoginRefusal(detail),
     'The database server refused the login',
     { address, detail },
   );

@@ -8,7 +8,11 @@ import type {
 import { createDeferred } from '../../utils/createDeferred';
 import { AppError } from '../../utils/errors';
 import type { Driver, DriverSession } from './Driver';
-import { splitStatements, type Statement } from './splitStatements';
+import {
+  isTransactionEnd,
+  splitStatements,
+  type Statement,
+} from './splitStatements';
 
 /** Enough for the second login that carries a cancellation over a slow link. */
 const CANCEL_TIMEOUT_MS = 10_000;
@@ -69,7 +73,11 @@ export function createDatabaseClient(
     activeRun = run;
     try {
       for (const statement of splitStatements(sql, engine)) {
-        results.push(...(await runStatement(statement)));
+        const hadNoTransaction =
+          isTransactionEnd(statement) && !session.isInTransaction();
+        for (const result of await runStatement(statement)) {
+          results.push({ ...result, hadNoTransaction });
+        }
       }
     } catch (cause) {
       error = classifyQueryError(cause);

@@ -5,6 +5,10 @@ import type { DatabaseOptions } from '../../platform/remote/database';
 import type { Driver } from './Driver';
 import { MysqlSession, runInternalQuery } from './MysqlSession';
 
+const TLS_REQUIRED = /^ERROR 3159:|(SSL|TLS)\b.* required/i;
+/** The answer to both a wrong password and an account with REQUIRE SSL. */
+const ACCESS_DENIED = /^ERROR 1045:/;
+
 async function openConnection(
   stream: Duplex,
   options: DatabaseOptions,
@@ -50,5 +54,12 @@ export const mysqlDriver: Driver = {
       ? `ERROR ${error.errno}: ${error.message}`
       : null,
 
-  tlsRequiredPattern: /^ERROR 3159:|(SSL|TLS)\b.* required/i,
+  classifyLoginRefusal(serverText) {
+    if (TLS_REQUIRED.test(serverText)) {
+      return 'databaseRequiresTls';
+    }
+    return ACCESS_DENIED.test(serverText)
+      ? 'databaseAccessDenied'
+      : 'databaseLoginRefused';
+  },
 };

@@ -12,6 +12,7 @@ interface BackendKey {
 
 /** Identifies the protocol's CancelRequest message. */
 const CANCEL_REQUEST_CODE = 80877102;
+const TLS_REQUIRED = /no encryption|SSL off|(SSL|TLS)\b.* required|sslmode/i;
 
 function encodeCancelRequest({ processID, secretKey }: BackendKey): Buffer {
   const message = Buffer.alloc(16);
@@ -82,5 +83,8 @@ export const postgresDriver: Driver = {
           .join('\n')
       : null,
 
-  tlsRequiredPattern: /no encryption|SSL off|(SSL|TLS)\b.* required|sslmode/i,
+  classifyLoginRefusal: serverText =>
+    TLS_REQUIRED.test(serverText)
+      ? 'databaseRequiresTls'
+      : 'databaseLoginRefused',
 };

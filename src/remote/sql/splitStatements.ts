@@ -5,6 +5,8 @@ export interface Statement {
   text: string;
   /** Keywords and names outside strings and comments, in upper case. */
   words: string[];
+  /** What precedes each opening parenthesis, in upper case. Includes every called function. */
+  calledNames: string[];
 }
 
 type TokenKind = 'ignored' | 'literal' | 'word' | 'symbol';
@@ -37,10 +39,15 @@ const TOKEN_RULES: Record<DatabaseEngine, TokenRule[]> = {
 const DELIMITER_COMMAND = /delimiter[ \t]+(\S+)/iy;
 const ROUTINE_KEYWORDS = ['FUNCTION', 'PROCEDURE', 'TRIGGER', 'EVENT'];
 const SELECT_KEYWORDS = ['SELECT', 'WITH', 'TABLE', 'VALUES'];
+const TRANSACTION_END = /^(COMMIT|ROLLBACK|END|ABORT)( WORK| TRANSACTION)?$/;
 
 function matchAt(pattern: RegExp, sql: string, index: number) {
   pattern.lastIndex = index;
   return pattern.exec(sql);
+}
+
+function normalizeName(token: string): string {
+  return token.replace(/[`"]/g, '').toUpperCase();
 }
 
 /** PostgreSQL's block comments nest. */
@@ -103,6 +110,8 @@ export function splitStatements(
 
   while (index < sql.length) {
     const words: string[] = [];
+    const calledNames = new Set<string>();
+    let previousName = '';
     let startIndex = index;
     let isEmpty = true;
     let depth = 0;
@@ -120,7 +129,12 @@ export function splitStatements(
       }
       const [kind, token] = readToken(sql, index, engine, delimiter);
       if (kind === 'word') {
-        words.push(token.replace(/`/g, '').toUpperCase());
+        words.push(normalizeName(token));
+      } else if (token === '(' && previousName) {
+        calledNames.add(normalizeName(previousName));
+      }
+      if (kind !== 'ignored') {
+        previousName = kind === 'symbol' ? '' : token;
       }
       isEmpty &&= kind === 'ignored';
       depth += getDepthChange(token, words);
@@ -128,7 +142,8 @@ export function splitStatements(
     }
 
     if (!isEmpty) {
-      statements.push({ text: sql.slice(startIndex, index).trim(), words });
+      const text = sql.slice(startIndex, index).trim();
+      statements.push({ text, words, calledNames: [...calledNames] });
     }
     index += delimiter.length;
   }
@@ -137,6 +152,10 @@ export function splitStatements(
 
 export function isSelect({ words }: Statement): boolean {
   return SELECT_KEYWORDS.includes(words[0] ?? '');
+}
+
+export function isTransactionEnd({ words }: Statement): boolean {
+  return TRANSACTION_END.test(words.join(' '));
 }
 
 export function containsWord(

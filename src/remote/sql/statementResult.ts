@@ -20,6 +20,7 @@ export function createResult(
     isTruncated: false,
     hasClippedCells: false,
     affectedRowCount: null,
+    hadNoTransaction: false,
   };
 }
 
