@@ -3,7 +3,7 @@ import {
   resolveStartDirectory,
   sortEntries,
 } from '../../../src/services/files/directories';
-import { launchApp, startServer } from './support';
+import { launchApp, startServer, startServerForTest } from './support';
 
 describe.each([
   ['SFTP', 'sftp', []],
@@ -187,3 +187,18 @@ describe.each([
     expect(app.readText('target/kept')).toBe('kept');
   });
 });
+
+test.each(['tree/link', 'tree'])(
+  'deleting %s follows no link on an FTP server that lists links as directories',
+  async name => {
+    const app = await launchApp(
+      await startServerForTest('ftp', ['ShowSymlinks off']),
+    );
+    app.writeFile('target/kept', 'kept');
+    await app.runCommand('mkdir tree && ln -s ../target tree/link');
+
+    await app.files.deleteEntry(app.hostId, app.getPath(name));
+
+    expect(app.readText('target/kept')).toBe('kept');
+  },
+);

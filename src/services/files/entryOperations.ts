@@ -1,6 +1,6 @@
 import type { RemoteFileSystem } from '../../platform/remote/fileSystem';
 import { AppError, hasErrorCode } from '../../utils/errors';
-import { createFileError } from '../../utils/fileErrors';
+import { createFileError, ignoreRefusal } from '../../utils/fileErrors';
 import { isEntryName, joinPath } from '../../utils/remotePath';
 
 /** Deletions in flight at once, so that a directory does not cost a round trip per file. */
@@ -41,6 +41,13 @@ async function deleteDirectory(
   fileSystem: RemoteFileSystem,
   path: string,
 ): Promise<void> {
+  // Some FTP servers list a link as its target. Only a link can be deleted as a file.
+  const wasLink = await fileSystem
+    .deleteFile(path)
+    .then(() => true, ignoreRefusal);
+  if (wasLink) {
+    return;
+  }
   const entries = await fileSystem.listEntryTypes(path);
   const files = entries.filter(entry => entry.type !== 'directory');
   while (files.length > 0) {
