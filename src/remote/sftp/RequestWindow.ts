@@ -41,6 +41,10 @@ export class RequestWindow<Result> {
     );
   }
 
+  takeRequests(): Promise<Result>[] {
+    return this.requests.splice(0);
+  }
+
   private adjustSize(latencyMs: number): void {
     this.minLatencyMs = Math.min(this.minLatencyMs, latencyMs);
     const queueDelayMs = latencyMs - this.minLatencyMs;

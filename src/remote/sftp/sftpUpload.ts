@@ -14,6 +14,8 @@ import { toFileAttributes, toFileStat } from './sftpMetadata';
 
 const MAX_CHUNK_BYTES = 32 * REQUEST_BYTES;
 const OWNER_ONLY_MODE = 0o600;
+/** The -1 of chown(2), as SFTP's unsigned 32-bit integer. */
+const UNCHANGED_OWNER_ID = 0xffffffff;
 
 function writeRange(
   { sftp, path, handle }: FileHandle,
@@ -28,10 +30,11 @@ function writeRange(
   );
 }
 
-async function writeContent(
+/** Resolves once the last write is sent, to the writes that still await their replies. */
+async function sendContent(
   file: FileHandle,
   source: ByteSource,
-): Promise<void> {
+): Promise<Promise<void>[]> {
   const writes = new RequestWindow<void>();
   let offset = 0;
   while (offset < source.size) {
@@ -55,9 +58,19 @@ async function writeContent(
     }
     offset += chunk.length;
   }
-  while (!writes.isEmpty) {
-    await writes.takeResult();
-  }
+  return writes.takeRequests();
+}
+
+/** Refusals are ignored: a later `fstat` shows what was applied. */
+function sendAttributes(
+  { sftp, handle }: FileHandle,
+  { owner, group, mode }: FileAttributes,
+): void {
+  // Any member may set the group, but only root may set another owner.
+  sftp.fchown(handle, UNCHANGED_OWNER_ID, Number(group), () => {});
+  sftp.fchown(handle, Number(owner), Number(group), () => {});
+  // The mode is last, because chown clears setuid.
+  sftp.fchmod(handle, mode, () => {});
 }
 
 /** A full disk may show only now. A server that lacks or forbids fsync is no failure. */
@@ -95,19 +108,14 @@ export async function uploadFile(
     'remoteWriteFailed',
   );
   const file = { sftp, path, handle };
-  try {
-    await writeContent(file, source);
-  } catch (error) {
+  const pendingWrites = await sendContent(file, source).catch(error => {
     sftp.close(handle, () => {});
     throw error;
-  }
+  });
 
-  // The server handles one file's requests in order, so the rest takes one round trip.
+  // The server handles one file's requests in order, so the rest shares the last write's round trip.
   if (attributes) {
-    // The mode is last, because chown clears setuid. `fstat` shows whether they were applied.
-    const { owner, group, mode } = attributes;
-    sftp.fchown(handle, Number(owner), Number(group), () => {});
-    sftp.fchmod(handle, mode, () => {});
+    sendAttributes(file, attributes);
   }
   const [, stats] = await Promise.all([
     flushFile(file),
@@ -117,6 +125,7 @@ export async function uploadFile(
       callback => sftp.close(handle, callback),
       'remoteWriteFailed',
     ),
+    ...pendingWrites,
   ]);
   return {
     modifiedAt: toFileStat(stats).modifiedAt,
