@@ -64,7 +64,10 @@ export function findSftpServer() {
 }
 
 /** The app's services with one host behind a proxy, and an empty directory on that host. */
-export async function launchApp(server) {
+export async function launchApp(
+  server,
+  protocol = server.getHostKey ? 'sftp' : 'ftp',
+) {
   const proxy = await startDelayProxy({ targetPort: server.port });
   const directory = server.resolvePath(randomUUID());
   await server.runCommand('mkdir "$1"', [directory]);
@@ -72,7 +75,7 @@ export async function launchApp(server) {
   const { Practice: hostId } = await seedHosts(await createServices(platform), [
     {
       name: 'Practice',
-      protocol: server.getHostKey ? 'sftp' : 'ftp',
+      protocol,
       hostname: server.hostname,
       port: proxy.port,
       username: server.username,
@@ -119,7 +122,9 @@ export async function launchApp(server) {
         description: `names ${names}`,
       }),
     /** Runs `action` in the middle of the next upload of several chunks. */
-    interruptUpload: action => interruptUpload(app.connections, action),
+    interruptUpload: action => interruptUpload(app, action),
+    wrapFileSystem: createOverrides =>
+      wrapFileSystem(app.connections, createOverrides),
   };
   cleanups.push(proxy.stop, async () => {
     services.connections.disconnectHost(hostId);
@@ -133,8 +138,20 @@ export function typeText(file, insert, from = 0, to = from) {
   file.applyEdit(createEdit(file.content.document, { from, to, insert }));
 }
 
-function interruptUpload(connections, action) {
+/** Replaces the methods that `createOverrides` returns, for every later lease. */
+function wrapFileSystem(connections, createOverrides) {
   const { acquireLease } = connections;
+  connections.acquireLease = hostId => {
+    const lease = acquireLease(hostId);
+    async function getFileSystem() {
+      const fileSystem = await lease.getFileSystem();
+      return { ...fileSystem, ...createOverrides(fileSystem) };
+    }
+    return { ...lease, getFileSystem };
+  };
+}
+
+function interruptUpload(app, action) {
   const pendingActions = [action];
   const wrapSource = ({ size, readChunk }) => ({
     size,
@@ -145,14 +162,8 @@ function interruptUpload(connections, action) {
       return readChunk(offset, length);
     },
   });
-  connections.acquireLease = hostId => {
-    const lease = acquireLease(hostId);
-    async function getFileSystem() {
-      const fileSystem = await lease.getFileSystem();
-      const uploadFile = (path, source, attributes) =>
-        fileSystem.uploadFile(path, wrapSource(source), attributes);
-      return { ...fileSystem, uploadFile };
-    }
-    return { ...lease, getFileSystem };
-  };
+  app.wrapFileSystem(fileSystem => ({
+    uploadFile: (path, source, attributes) =>
+      fileSystem.uploadFile(path, wrapSource(source), attributes),
+  }));
 }

@@ -7,6 +7,8 @@ import { createFileError } from '../../utils/fileErrors';
 import type { ConnectionService } from '../connections/createConnectionService';
 import type { SiblingFiles } from '../files/createSiblingFiles';
 import { runWithFileSystem } from '../files/runWithFileSystem';
+import type { HostService } from '../hosts/createHostService';
+import { hasExtendedAttributes } from './hasExtendedAttributes';
 import type { TextEdit } from './pageProtocol';
 import {
   mayHaveChanged,
@@ -27,6 +29,7 @@ import {
 import { TextDocument } from './TextDocument';
 
 export interface OpenFileDependencies extends TabStorageDependencies {
+  hosts: HostService;
   connections: ConnectionService;
   siblings: SiblingFiles;
   onTabChange(): void;
@@ -241,6 +244,8 @@ export class OpenFile {
         expected,
         fileSystem,
         siblings: this.dependencies.siblings,
+        hasExtendedAttributes: realPath =>
+          hasExtendedAttributes(this.dependencies, hostId, realPath),
         recoveryCopy: {
           exists: hasRecoveryCopy,
           keep: previousData => this.keepRecoveryCopy(previousData),

@@ -10,6 +10,7 @@ import { subscribeToStores } from '../../utils/subscribeToStores';
 import { encodeUtf8 } from '../../utils/utf8';
 import type { ConnectionService } from '../connections/createConnectionService';
 import type { FileService } from '../files/createFileService';
+import type { HostService } from '../hosts/createHostService';
 import type { SessionSource } from '../sessions/types';
 import type { StorageService } from '../storage/createStorageService';
 import { OpenFile } from './OpenFile';
@@ -38,6 +39,7 @@ interface EditorState {
 interface Dependencies {
   platform: Pick<Platform, 'deviceFiles' | 'pickers'>;
   storage: StorageService;
+  hosts: HostService;
   connections: ConnectionService;
   files: FileService;
 }
@@ -45,6 +47,7 @@ interface Dependencies {
 export async function createEditorService({
   platform,
   storage,
+  hosts,
   connections,
   files,
 }: Dependencies) {
@@ -77,6 +80,7 @@ export async function createEditorService({
       deviceFiles,
       storage,
       collection,
+      hosts,
       connections,
       siblings: files.siblings,
       onTabChange: () => store.setState({ tabs: listTabs() }),

@@ -4,7 +4,7 @@ import {
   type RemoteFileSystem,
 } from '../../platform/remote/fileSystem';
 import { hasErrorCode } from '../../utils/errors';
-import type { SiblingFiles } from '../files/createSiblingFiles';
+import type { Sibling, SiblingFiles } from '../files/createSiblingFiles';
 import { isRefusal } from '../files/entryOperations';
 import { readFileVersion, type FileVersion } from './readFileVersion';
 import { areBytesEqual } from './textCodec';
@@ -28,6 +28,7 @@ export interface SaveRequest {
   fileSystem: RemoteFileSystem;
   siblings: SiblingFiles;
   recoveryCopy: RecoveryCopy;
+  hasExtendedAttributes(realPath: string): Promise<boolean>;
 }
 
 export type SaveResult =
@@ -57,45 +58,77 @@ function isOwnPartialWrite(
   );
 }
 
+/** `null` if the save may replace `remote`. */
+function findResultWithoutWrite(
+  request: SaveRequest,
+  remote: FileVersion | null,
+): SaveResult | null {
+  // An earlier save can have arrived although its reply was lost.
+  if (remote && areBytesEqual(remote.data, request.data)) {
+    return { status: 'saved', modifiedAt: remote.modifiedAt };
+  }
+  return isExpectedVersion(remote, request.expected) ||
+    isOwnPartialWrite(remote, request)
+    ? null
+    : { status: 'conflict', remote };
+}
+
 /** A rename would detach other hard links, and would get past a missing write permission. */
 function isReplaceable(details: FileDetails): boolean {
   return details.hardLinkCount === 1 && (details.mode & OWNER_WRITE_BIT) !== 0;
 }
 
-/** `null` if the server refuses, or the sibling cannot have the file's owner and mode. */
-async function saveThroughSibling(
-  { hostId, path, data, fileSystem, siblings }: SaveRequest,
-  remote: FileVersion,
+/** Uploads while the server's version is still being read, and renames only after checking it. */
+async function replaceWithSibling(
+  request: SaveRequest,
+  pendingRemote: Promise<FileVersion | null>,
   details: FileDetails,
+  sibling: Sibling,
 ): Promise<SaveResult | null> {
+  const { path, data, fileSystem } = request;
+  const [{ hasAttributes, modifiedAt }, hasExtendedAttributes] =
+    await Promise.all([
+      fileSystem.uploadFile(sibling.path, createByteSource(data), details),
+      request.hasExtendedAttributes(details.realPath),
+    ]);
+  const remote = await pendingRemote;
+  if (!remote || findResultWithoutWrite(request, remote)) {
+    return null;
+  }
+  // On a slow link, the file can change during the upload.
+  const stat = await fileSystem.getStat(path);
+  if (
+    stat?.modifiedAt !== remote.modifiedAt ||
+    stat.size !== remote.data.length
+  ) {
+    return {
+      status: 'conflict',
+      remote: await readFileVersion(fileSystem, path),
+    };
+  }
+  if (!hasAttributes || hasExtendedAttributes) {
+    return null;
+  }
+  await sibling.commit();
+  return { status: 'saved', modifiedAt };
+}
+
+/** `null` if the file was left as it is: the server refuses, or a rename would lose something. */
+async function saveThroughSibling(
+  request: SaveRequest,
+  pendingRemote: Promise<FileVersion | null>,
+): Promise<SaveResult | null> {
+  const { hostId, path, fileSystem, siblings } = request;
+  const details = await fileSystem.getFileDetails(path);
+  if (!details || !isReplaceable(details)) {
+    return null;
+  }
   try {
-    return await siblings.runWithSibling<SaveResult | null>(
+    return await siblings.runWithSibling(
       hostId,
       fileSystem,
       details.realPath,
-      async sibling => {
-        const { hasAttributes, modifiedAt } = await fileSystem.uploadFile(
-          sibling.path,
-          createByteSource(data),
-          details,
-        );
-        // On a slow link, the file can change during the upload.
-        const stat = await fileSystem.getStat(path);
-        if (
-          stat?.modifiedAt !== remote.modifiedAt ||
-          stat.size !== remote.data.length
-        ) {
-          return {
-            status: 'conflict',
-            remote: await readFileVersion(fileSystem, path),
-          };
-        }
-        if (!hasAttributes) {
-          return null;
-        }
-        await sibling.commit();
-        return { status: 'saved', modifiedAt };
-      },
+      sibling => replaceWithSibling(request, pendingRemote, details, sibling),
     );
   } catch (error) {
     // /proc answers a new file with ENOENT.
@@ -143,24 +176,14 @@ async function saveInPlace(
 
 /** Writes `data` unless the file has changed. It keeps the file's mode, owner and links. */
 export async function saveFile(request: SaveRequest): Promise<SaveResult> {
-  const { path, data, expected, fileSystem } = request;
-  const [details, remote] = await Promise.all([
-    fileSystem.getFileDetails(path),
-    readFileVersion(fileSystem, path),
+  const pendingRemote = readFileVersion(request.fileSystem, request.path);
+  const [remote, result] = await Promise.all([
+    pendingRemote,
+    saveThroughSibling(request, pendingRemote),
   ]);
-  // An earlier save can have arrived although its reply was lost.
-  if (remote && areBytesEqual(remote.data, data)) {
-    return { status: 'saved', modifiedAt: remote.modifiedAt };
-  }
-  if (
-    !isExpectedVersion(remote, expected) &&
-    !isOwnPartialWrite(remote, request)
-  ) {
-    return { status: 'conflict', remote };
-  }
-  const result =
-    remote && details && isReplaceable(details)
-      ? await saveThroughSibling(request, remote, details)
-      : null;
-  return result ?? saveInPlace(request, remote);
+  return (
+    result ??
+    findResultWithoutWrite(request, remote) ??
+    saveInPlace(request, remote)
+  );
 }
