@@ -124,6 +124,38 @@ test('a tab keeps its edits and undo history while another file is opened', asyn
   await expect(editor.unsavedDot).toBeHidden();
 });
 
+test('a saved edit can be undone after leaving the editor', async ({
+  page,
+  sshServer,
+}) => {
+  const editor = await openEditor(page, 'notes.txt');
+  await editor.typeAtStart('Z');
+  await editor.save();
+  await getButton(page, 'Back').tap();
+  await openEditor(page, 'notes.txt');
+
+  await getButton(page, 'Undo').tap();
+  await editor.save();
+
+  expect(sshServer.readFile('site/notes.txt')).toBe('a.b axb\n');
+});
+
+test('a tab that is still loading takes the keyboard from the previous one', async ({
+  page,
+}) => {
+  const editor = await openEditor(page, 'notes.txt');
+  await getButton(page, 'Back').tap();
+  proxy.blackhole();
+  await getButton(page, 'app.py').tap();
+  await page.getByRole('tab', { name: 'notes.txt' }).tap();
+  await editor.typeAtStart('');
+  await expect(editor.frame.locator('.cm-focused')).toHaveCount(1);
+
+  await page.getByRole('tab', { name: 'app.py' }).tap();
+
+  await expect(editor.frame.locator('.cm-focused')).toHaveCount(0);
+});
+
 test('closing a dirty tab asks first', async ({ page }) => {
   const editor = await openEditor(page, 'notes.txt');
   await editor.typeAtStart('Z');

@@ -86,19 +86,19 @@ function reportUpdates(documentId: string): Extension {
 function openDocument({
   documentId,
   fileName,
-  savedText,
+  initialText,
   edits,
   cursor,
 }: PageDocument): void {
-  const savedState = EditorState.create({
-    doc: savedText,
+  const initialState = EditorState.create({
+    doc: initialText,
     extensions: [
       sharedExtensions,
-      indentUnit.of(detectIndent(savedText, fileName)),
+      indentUnit.of(detectIndent(initialText, fileName)),
       reportUpdates(documentId),
     ],
   });
-  const state = edits.reduce(replayEdit, savedState);
+  const state = edits.reduce(replayEdit, initialState);
   const anchor = Math.min(cursor, state.doc.length);
   documents.set(documentId, {
     state: state.update({ selection: { anchor } }).state,
@@ -155,6 +155,8 @@ listenToApp<MessageToPage>(message => {
       return selectNearestMatch(view);
     case 'focus':
       return view.focus();
+    case 'blur':
+      return view.contentDOM.blur();
   }
 });
 

@@ -9,7 +9,7 @@ import type { SiblingFiles } from '../files/createSiblingFiles';
 import { runWithFileSystem } from '../files/runWithFileSystem';
 import type { HostService } from '../hosts/createHostService';
 import { hasExtendedAttributes } from './hasExtendedAttributes';
-import type { TextEdit } from './pageProtocol';
+import type { EditHistory, TextEdit } from './pageProtocol';
 import {
   mayHaveChanged,
   readFileVersion,
@@ -40,6 +40,8 @@ export class OpenFile {
   readonly storage: TabStorage;
   content: TabContent | null = null;
   cursor = 0;
+  /** Unlike the document's edits, it outlasts a save, so that a new page can undo past one. */
+  history: EditHistory = { initialText: '', edits: [] };
   private readonly enqueueTask = createTaskQueue();
 
   constructor(
@@ -67,6 +69,7 @@ export class OpenFile {
   applyEdit(edit: TextEdit): void {
     const { document } = this.requireContent();
     document.applyEdit(edit);
+    this.history.edits.push(edit);
     this.commitChanges({ isDirty: document.isDirty });
   }
 
@@ -166,6 +169,10 @@ export class OpenFile {
     documentId: string | null = createId(),
   ): void {
     this.content = content;
+    if (documentId !== this.tab.documentId) {
+      const { savedText, edits } = content.document;
+      this.history = { initialText: savedText, edits: [...edits] };
+    }
     this.commitChanges({
       documentId,
       encoding: content.encoding,

@@ -26,21 +26,21 @@ export function createPageLink(
     const { tabs, activeTabId } = editor.store.getState();
     const tab = tabs.find(({ id }) => id === activeTabId);
     if (!tab?.documentId) {
+      // The keyboard would otherwise go on typing into the previous tab, which is covered.
+      postMessage({ type: 'blur' });
       return;
     }
     const { documentId, requestedLine } = tab;
     const file = editor.getFile(tab.id);
     if (!sentDocumentIds.has(documentId)) {
-      const { savedText, edits } = file.requireContent().document;
       const fileName = getBaseName(tab.path);
       sentDocumentIds.add(documentId);
       postMessage({
         type: 'open',
         document: {
+          ...file.history,
           documentId,
           fileName,
-          savedText,
-          edits,
           cursor: file.cursor,
         },
       });

@@ -45,12 +45,15 @@ export interface SearchResult {
   selectedNumber: number;
 }
 
-export interface PageDocument {
+export interface EditHistory {
+  initialText: string;
+  /** Replayed over `initialText`, so that they can be undone. */
+  edits: TextEdit[];
+}
+
+export interface PageDocument extends EditHistory {
   documentId: string;
   fileName: string;
-  savedText: string;
-  /** Replayed over `savedText`, so that they can be undone. */
-  edits: readonly TextEdit[];
   cursor: number;
 }
 
@@ -76,7 +79,8 @@ export type MessageToPage =
   | { type: 'insert'; text: string }
   | { type: 'goToLine'; line: number }
   | { type: 'search'; request: SearchRequest | null }
-  | { type: 'focus' };
+  | { type: 'focus' }
+  | { type: 'blur' };
 
 export type MessageFromPage =
   | { type: 'ready' }
