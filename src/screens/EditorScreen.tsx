@@ -17,6 +17,7 @@ import {
 } from '../components/editor/useSnippetMenu';
 import { useTabActions } from '../components/editor/useTabActions';
 import { Button, EmptyState, IconButton, Screen } from '../components/ui';
+import { useBackButton } from '../hooks/useBackButton';
 import { useHost } from '../hooks/useHost';
 import { useServices } from '../hooks/useServices';
 import type { FileLocation } from '../services/editor/createEditorService';
@@ -50,6 +51,8 @@ function TabbedEditor({
   );
   const showSnippets = useSnippetMenu(page, snippetNavigation);
   const isLoaded = tab.documentId !== null;
+  const closeFind = () => setIsFinding(false);
+  useBackButton(closeFind, isFocused && isLoaded && isFinding);
 
   function saveTab(): void {
     // `file.tab` already has the edit that preceded a shortcut, which `tab` may not.
@@ -62,7 +65,7 @@ function TabbedEditor({
     const actions: Record<Shortcut, () => unknown> = {
       save: saveTab,
       find: () => setIsFinding(true),
-      closeFind: () => setIsFinding(false),
+      closeFind,
       goToLine,
       closeTab,
     };
@@ -110,7 +113,7 @@ function TabbedEditor({
       <EditorBanner tab={tab} onExport={exportText} />
       <EditorPane tab={tab} page={page} />
       {isLoaded && isFinding && (
-        <FindReplaceBar page={page} onClose={() => setIsFinding(false)} />
+        <FindReplaceBar page={page} onClose={closeFind} />
       )}
       {isLoaded && !isFinding && (
         <SymbolRow page={page} onShowSnippets={showSnippets} />

@@ -77,6 +77,7 @@ export function DiffView({ lines }: { lines: readonly DiffLine[] }) {
       <FlashList
         data={lines}
         tabIndex={0}
+        nestedScrollEnabled
         renderItem={({ item }) => (
           <DiffRow line={item} digitCount={digitCount} />
         )}
@@ -93,5 +94,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: 1,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

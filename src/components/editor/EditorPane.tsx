@@ -22,7 +22,8 @@ export function EditorPane({
   const isCovered = !tab.documentId || !page.isReady;
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isCovered} style={styles.fill}>
+      {/* Flattening this view when `aria-hidden` changes would detach the WebView. */}
+      <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
         <PageView
           key={page.viewKey}
           html={editorHtml}

@@ -7,7 +7,6 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useBackButton } from '../../hooks/useBackButton';
 import type {
   EditorCommand,
   SearchRequest,
@@ -61,7 +60,6 @@ export function FindReplaceBar({
   const updateRequest = (changes: Partial<SearchRequest>) =>
     setRequest({ ...request, ...changes });
 
-  useBackButton(onClose);
   useEffect(
     () => postMessage({ type: 'search', request }),
     [isReady, postMessage, request],
