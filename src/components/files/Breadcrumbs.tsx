@@ -16,6 +16,7 @@ export function Breadcrumbs({ path, onOpenPath }: Props) {
   const { colors } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
   const names = ['/', ...splitPath(path)];
+  const scrollToEnd = () => scrollRef.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
       ref={scrollRef}
@@ -23,9 +24,8 @@ export function Breadcrumbs({ path, onOpenPath }: Props) {
       role="navigation"
       aria-label={t('files.path')}
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() =>
-        scrollRef.current?.scrollToEnd({ animated: false })
-      }
+      onContentSizeChange={scrollToEnd}
+      onLayout={scrollToEnd}
       style={styles.bar}
       contentContainerStyle={styles.content}
     >

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDirectory } from '../../hooks/useDirectory';
+import type { DirectoryEntry } from '../../platform/remote/fileSystem';
 import { spacing } from '../../theme';
 import { joinPath } from '../../utils/remotePath';
 import { AppText, IconButton, Sheet, SheetButtons } from '../ui';
@@ -23,6 +24,15 @@ interface Props {
   onDismiss(): void;
 }
 
+/** Dot directories come last, because a home directory has a screenful of them. */
+function listSubdirectories(entries: DirectoryEntry[]): DirectoryEntry[] {
+  const directories = entries.filter(entry => entry.type === 'directory');
+  return [
+    ...directories.filter(({ name }) => !name.startsWith('.')),
+    ...directories.filter(({ name }) => name.startsWith('.')),
+  ];
+}
+
 /** A sheet that browses the server's directories, open while it is mounted. */
 export function DirectoryPicker({
   hostId,
@@ -37,7 +47,7 @@ export function DirectoryPicker({
   const { path, entries, openPath } = directory;
   const promptForPath = usePathPrompt(hostId, openPath);
   const subdirectories = useMemo(
-    () => entries?.filter(entry => entry.type === 'directory'),
+    () => entries && listSubdirectories(entries),
     [entries],
   );
 

@@ -67,7 +67,7 @@ export const filesErrors: typeof en.filesErrors = {
     'El servidor no pudo escribir el archivo. Puede que su disco esté lleno o sea de solo lectura. Revísalo e inténtalo de nuevo.',
   remoteOperationRefused: 'El servidor lo rechazó: {{detail}}',
   remoteNameNotUtf8:
-    'El nombre de {{name}} no es UTF-8. Cámbialo primero en un terminal.',
+    'El nombre de {{name}} no es UTF-8. Cámbialo primero en una terminal.',
   remoteNameTaken: '{{name}} ya existe aquí. Elige otro nombre.',
   remoteNotRegularFile:
     '{{name}} es una carpeta, un dispositivo, un socket o una tubería, y no se puede usar como archivo.',
@@ -77,7 +77,7 @@ export const filesErrors: typeof en.filesErrors = {
   sftpUnavailable:
     'Este servidor no ofrece SFTP a tu cuenta. Revisa «Subsystem sftp» en sus ajustes de SSH.',
   sftpStartupOutput:
-    'Un archivo de inicio del servidor, como ~/.bashrc, imprime texto que impide usar SFTP. Haz que solo imprima en shells interactivos.',
+    'Un archivo de inicio del servidor, como ~/.bashrc, imprime texto que impide usar SFTP. Haz que solo imprima en shells interactivas.',
   sftpRequestUnsupported: 'Este servidor SFTP no admite esa acción.',
   notAnFtpServer:
     '{{address}} no respondió como un servidor FTP. Revisa el puerto y el protocolo.',
