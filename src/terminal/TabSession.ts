@@ -154,6 +154,7 @@ export class TabSession {
         historyCache: this.historyCache,
         shellId: record.id,
         mayCreate: isLoginShell || record.state === 'starting',
+        wasRunning: record.state === 'running',
       });
     } else {
       // A shell request shows the MOTD and also works on servers that have no /bin/sh.

@@ -86,8 +86,10 @@ export async function createTerminalService({
     sessions.forEach((session, tabId) => {
       const isVisible = isTabVisible(tabId);
       session.view.setVisible(isVisible);
-      if (isVisible) {
+      if (isVisible && getTab(tabId)?.hasNewOutput) {
         updateTab(tabId, { hasNewOutput: false });
+      }
+      if (isVisible) {
         resumeIfDetached(tabId);
       }
     });

@@ -119,6 +119,24 @@ test('a command runs exactly once when the link is cut as it starts', async () =
   expect(fixture.server.readFile('runs')).toBe(`${names.join('\n')}\n`);
 });
 
+test('a reconnection on which tmux cannot run leaves the shell for Retry', async () => {
+  const fixture = await startFixture(PERSISTENT);
+  const tab = await fixture.openShell();
+  tab.typeText('value=kept; echo ready\r');
+  await tab.waitForLine('ready');
+  fixture.server.writeFile('.bashrc', 'exit 1');
+  await fixture.cutLink();
+  await fixture.restoreLink();
+  await tab.waitForState('failed');
+  fixture.server.writeFile('.bashrc', '');
+
+  fixture.terminal.retryTab(tab.id);
+  await tab.waitForState('connected');
+  tab.typeText('echo $value\r');
+
+  await tab.waitForLine('kept');
+});
+
 test('a half-typed command line continues at its cursor', async () => {
   const fixture = await startFixture(PERSISTENT);
   const tab = await fixture.openShell();

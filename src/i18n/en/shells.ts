@@ -17,5 +17,5 @@ export const shells = {
 
 export const shellsErrors = {
   shellAttachFailed:
-    'Your shell is still on the server, but tmux did not answer. Try again, or close the tab to end the shell.',
+    'Your shell may still be on the server, but tmux did not answer. Try again, or close the tab to end the shell.',
 };

@@ -19,5 +19,5 @@ export const shells: typeof en.shells = {
 
 export const shellsErrors: typeof en.shellsErrors = {
   shellAttachFailed:
-    'Tu shell sigue en el servidor, pero tmux no respondió. Inténtalo de nuevo o cierra la pestaña para terminarla.',
+    'Puede que tu shell siga en el servidor, pero tmux no respondió. Inténtalo de nuevo o cierra la pestaña para terminarla.',
 };

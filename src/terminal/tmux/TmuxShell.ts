@@ -41,6 +41,8 @@ interface Options extends AttachOptions {
   lease: ConnectionLease;
   listener: ShellListener;
   historyCache: HistoryCache;
+  /** The server confirmed the shell on an earlier connection. */
+  wasRunning: boolean;
   /** Nothing starts until this resolves, so that no shell exists without a record of it. */
   recordSaved?: Promise<void>;
 }
@@ -50,6 +52,7 @@ export class TmuxShell implements Shell {
   readonly isTmux = true;
   private readonly parser = new ControlModeParser();
   private readonly historyCache: HistoryCache;
+  private readonly wasRunning: boolean;
   private readonly channel: ShellChannel;
   private readonly attachTimer: ReturnType<typeof setTimeout>;
   private readonly attachSettled = createDeferred();
@@ -65,11 +68,13 @@ export class TmuxShell implements Shell {
     lease,
     listener,
     historyCache,
+    wasRunning,
     recordSaved,
     ...attachOptions
   }: Options) {
     this.listener = listener;
     this.historyCache = historyCache;
+    this.wasRunning = wasRunning;
     this.size = attachOptions.size;
     this.channel = new ShellChannel(
       async channelListener => {
@@ -213,14 +218,16 @@ export class TmuxShell implements Shell {
 
   /** The attach script or the tmux client has exited, which is not the exit of the shell. */
   private classifyExit(exitCode: number | null): ShellEnd {
-    if (this.isResuming || this.isAttached) {
+    if (exitCode === EXIT_SHELL_NOT_FOUND) {
+      return { reason: 'exited', exitCode: null };
+    }
+    // Falling back to a plain shell would end one that may hold the user's work.
+    if (this.wasRunning || this.isResuming || this.isAttached) {
       const message = `The tmux client ended with exitCode ${exitCode}`;
       const error = new AppError('shellAttachFailed', message);
       return { reason: 'failed', error };
     }
     switch (exitCode) {
-      case EXIT_SHELL_NOT_FOUND:
-        return { reason: 'exited', exitCode: null };
       case EXIT_TMUX_MISSING:
         return { reason: 'tmuxUnavailable', failure: 'tmuxMissing' };
       case EXIT_TMUX_TOO_OLD:
