@@ -72,8 +72,11 @@ test('Continue in terminal resumes the session in the CLI', async ({
 
   await chat.chooseOption('Continue in terminal');
 
+  const terminal = getTerminalScreen(page);
   await expect
-    .poll(getTerminalScreen(page).readScreen, RUN_TIMEOUT)
-    .toContain('I created');
+    .poll(terminal.readScreen, RUN_TIMEOUT)
+    .toContain('Trust this folder?');
+  await terminal.typeText('\n');
+  await expect.poll(terminal.readScreen, RUN_TIMEOUT).toContain('I created');
   await app.captureScreen('continue-in-terminal');
 });

@@ -162,7 +162,10 @@ test('a run goes on after a switch of agent, and lands in its own chat', async (
   await chat.runTurn('Hello');
 
   await expect(chat.feed).not.toContainText('the command succeeded');
-  await chat.chooseAgent('Codex');
+  await expect(
+    page.getByText('Codex has finished in another chat'),
+  ).toBeVisible(RUN_TIMEOUT);
+  await chat.tapButton('Open');
   await chat.waitForText('the command succeeded');
 });
 

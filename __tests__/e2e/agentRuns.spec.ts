@@ -51,6 +51,55 @@ test('an edit expands to its diff, and the changed file opens in the Editor', as
   );
 });
 
+test('after a cut link and a restart, every event is shown once and in order', async ({
+  page,
+  openAgentChat,
+}) => {
+  const { app, host, chat } = await openAgentChat('Claude Code');
+  // Tall enough that the list mounts every row.
+  await page.setViewportSize({ width: 360, height: 2000 });
+  await chat.sendText('Count to 10');
+  await chat.waitForText('Scripted count 3 of 10.');
+
+  host.proxy.cut();
+  await app.restart();
+  await restoreLink(app, host);
+  await openChat(page);
+
+  await chat.waitForText('I counted to 10');
+  const texts = await chat.feed
+    .getByText('Scripted count')
+    .evaluateAll(elements =>
+      elements
+        .sort(
+          (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
+        )
+        .map(element => element.textContent),
+    );
+  expect(texts).toEqual(
+    Array.from(
+      { length: 10 },
+      (_, index) => `Scripted count ${index + 1} of 10.`,
+    ),
+  );
+});
+
+test('an edit outside the project asks for approval with its diff', async ({
+  page,
+  openAgentChat,
+}) => {
+  const { app, host, chat } = await openAgentChat('Claude Code');
+  host.server.writeFile('notes.txt', 'first\nTODO second\n');
+  const card = page.getByRole('group', { name: 'asks for approval' });
+  await chat.sendText('Fix ../notes.txt');
+  await expect(card).toContainText('Read', RUN_TIMEOUT);
+
+  await chat.tapButton('Allow');
+
+  await expect(card).toContainText('-TODO second +Seen by the scripted model');
+  await app.captureScreen('chat-edit-approval');
+});
+
 test('a plan shows as a task list', async ({ openAgentChat }) => {
   const { app, chat } = await openAgentChat('Codex');
 
@@ -103,7 +152,7 @@ test('questions take one option, several, and text of the user', async ({
   await expect(getButton(page, 'Send answer')).toBeDisabled();
   const formats = page.getByRole('group', { name: 'Which formats' });
   await formats.getByRole('checkbox', { name: 'JSON' }).tap();
-  await formats.getByRole('checkbox', { name: 'Your own answer' }).tap();
+  await getButton(formats, 'Your own answer').tap();
   await getTextbox(page, 'Your own answer').fill('XML');
   await chat.tapButton('Save');
   await app.captureScreen('chat-questions');

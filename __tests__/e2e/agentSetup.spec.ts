@@ -1,7 +1,9 @@
 import {
   buildSignInUrl,
+  PRACTICE_PASTED_CODE,
   PRACTICE_SIGN_IN_CODE,
 } from '../../dev/agents/practiceScripts';
+import { LOCAL_TOOLS_DIRECTORY } from '../../dev/agents/startAgentServer';
 import { restoreLink, test } from '../support/agentFixtures';
 import { RUN_TIMEOUT } from '../support/chatScreen';
 import { expect } from '../support/fixtures';
@@ -30,37 +32,46 @@ test('a missing CLI is installed with its official command in a visible terminal
   await expect(getButton(page, 'Sign in with Anthropic')).toBeEnabled();
 });
 
-test('a sign-in with a 500-character URL survives a cut link during the trip to the browser', async ({
-  page,
-  model,
-  openAgentChat,
-}) => {
-  const { app, host, chat } = await openAgentChat('Claude Code', {
-    installed: ['agentA'],
-    signedIn: [],
+for (const hasTmux of [true, false]) {
+  test(`a sign-in with a 500-character URL survives a cut link ${hasTmux ? 'with' : 'without'} tmux`, async ({
+    page,
+    model,
+    openAgentChat,
+  }) => {
+    const { app, host, chat } = await openAgentChat('Claude Code', {
+      installed: ['agentA'],
+      signedIn: [],
+    });
+    if (!hasTmux) {
+      host.server.writeFile(
+        `${LOCAL_TOOLS_DIRECTORY}/tmux`,
+        '#!/bin/sh\nexit 127',
+        0o755,
+      );
+    }
+    await getButton(page, 'Sign in with Anthropic').tap(RUN_TIMEOUT);
+    await chat.tapButton('Open in system browser');
+    expect(await app.controls.getOpenedUrls()).toEqual([
+      buildSignInUrl(model.url),
+    ]);
+    await app.captureScreen('setup-sign-in');
+
+    await app.controls.setLifecycleState('background');
+    host.proxy.cut();
+    await expect(getButton(page, 'Paste code')).toBeDisabled();
+    await page.evaluate(
+      code => navigator.clipboard.writeText(` ${code}\n`),
+      PRACTICE_PASTED_CODE,
+    );
+    await restoreLink(app, host);
+    await app.controls.setLifecycleState('active');
+    await chat.tapButton('Paste code');
+
+    await getButton(page, 'Done').tap(RUN_TIMEOUT);
+    await chat.sendText('Hello');
+    await chat.waitForText('this is turn 1');
   });
-  await getButton(page, 'Sign in with Anthropic').tap(RUN_TIMEOUT);
-  await chat.tapButton('Open in system browser');
-  expect(await app.controls.getOpenedUrls()).toEqual([
-    buildSignInUrl(model.url),
-  ]);
-  await app.captureScreen('setup-sign-in');
-
-  await app.controls.setLifecycleState('background');
-  host.proxy.cut();
-  await expect(getButton(page, 'Paste code')).toBeDisabled();
-  await page.evaluate(
-    code => navigator.clipboard.writeText(` ${code}\n`),
-    PRACTICE_SIGN_IN_CODE,
-  );
-  await restoreLink(app, host);
-  await app.controls.setLifecycleState('active');
-  await chat.tapButton('Paste code');
-
-  await getButton(page, 'Done').tap(RUN_TIMEOUT);
-  await chat.sendText('Hello');
-  await chat.waitForText('this is turn 1');
-});
+}
 
 test('a device-code sign-in that completes while the link is cut is noticed', async ({
   page,

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AgentSelector } from '../components/chat/AgentSelector';
 import type { ChatCallbacks } from '../components/chat/ChatViewContext';
 import { CurrentChat } from '../components/chat/CurrentChat';
+import { OtherChatBanner } from '../components/chat/OtherChatBanner';
 import { PendingCheck } from '../components/chat/setup/PendingCheck';
 import { useChatMenu } from '../components/chat/useChatMenu';
 import { ConnectionBanner } from '../components/connections/ConnectionBanner';
@@ -87,6 +88,7 @@ export function AgentChatScreen({
         )
       }
     >
+      <OtherChatBanner chats={chats} currentChat={currentChat} />
       {currentChat ? (
         <CurrentChat key={currentChat.id} record={currentChat} {...chatProps} />
       ) : (

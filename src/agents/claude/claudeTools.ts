@@ -71,8 +71,9 @@ function formatReplacement(oldText: string, newText: string): string {
     );
   const removed = markLines('-', oldText);
   const added = markLines('+', newText);
-  const header = `@@ -1,${removed.length} +1,${added.length} @@`;
-  return [header, ...removed, ...added].join('\n');
+  // Only a whole file is known to start at line 1.
+  const header = oldText ? [] : [`@@ -1,0 +1,${added.length} @@`];
+  return [...header, ...removed, ...added].join('\n');
 }
 
 export function describeToolCall(name: string, input: ToolInput): AgentAction {

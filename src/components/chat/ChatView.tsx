@@ -73,7 +73,7 @@ export function ChatView({ record, isFocused, callbacks }: Props) {
     <ChatViewContext value={view}>
       <ProjectBar
         hostId={hostId}
-        directoryName={directoryName ?? t('chat.homeFolder')}
+        directoryName={directoryName}
         hasModes={hasModes}
         onChooseDirectory={openPicker}
       />

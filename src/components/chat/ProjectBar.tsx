@@ -55,7 +55,8 @@ function SelectorPill({
 
 interface Props {
   hostId: string;
-  directoryName: string;
+  /** `null` for the home directory. */
+  directoryName: string | null;
   hasModes: boolean;
   onChooseDirectory(): void;
 }
@@ -81,7 +82,10 @@ export function ProjectBar({
       options: AGENT_MODES.map(value => ({
         value,
         label: t(`chat.modes.${value}`),
-        description: t(`chat.modeDescriptions.${value}`),
+        description:
+          value === 'projectWrite' && directoryName === null
+            ? t('chat.modeDescriptions.homeWrite')
+            : t(`chat.modeDescriptions.${value}`),
         icon: MODE_ICONS[value],
       })),
     });
@@ -94,7 +98,7 @@ export function ProjectBar({
     <View style={[styles.bar, { borderColor: colors.hairline }]}>
       <SelectorPill
         label={t('chat.projectFolder')}
-        value={directoryName}
+        value={directoryName ?? t('chat.homeFolder')}
         icon={Folder}
         style={styles.shrinking}
         onPress={onChooseDirectory}

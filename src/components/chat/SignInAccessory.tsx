@@ -1,13 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { AGENTS } from '../../agents/agents';
+import type { AgentSetup } from '../../agents/setup/createAgentSetup';
 import { useHostSetup } from '../../hooks/useAgents';
+import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useServices } from '../../hooks/useServices';
 import type { TerminalTab } from '../../terminal/types';
-import { Banner } from '../ui';
+import { Banner, useDialogs } from '../ui';
 import { parseSetupTag, type SetupTask } from './commandTabs';
 import { describeCli } from './setup/describeCli';
 import { SignInActions } from './setup/SignInActions';
@@ -18,7 +20,19 @@ interface SetupResultProps {
   onDone(): void;
 }
 
-/** Checks the server, because a command that ended during a dropped connection has no exit code. */
+/** Asks the server, because a command that ended during a dropped connection has no exit code. */
+async function checkResult(
+  setup: AgentSetup,
+  hostId: string,
+  { step, agent }: SetupTask,
+): Promise<void> {
+  await setup.checkHost(hostId);
+  const cli = setup.store.getState().hosts.get(hostId)?.clis?.[agent];
+  if (step === 'signIn' && cli?.isSignedIn) {
+    await setup.setUsesApiKey(hostId, agent, false);
+  }
+}
+
 function SetupResult({
   tab: { id, hostId },
   task: { step, agent },
@@ -29,9 +43,11 @@ function SetupResult({
   const hostSetup = useHostSetup(hostId);
   const cli = hostSetup?.clis?.[agent];
 
+  const { showError } = useDialogs();
+
   useLayoutEffect(() => {
-    void agents.setup.checkHost(hostId);
-  }, [agents, hostId]);
+    checkResult(agents.setup, hostId, { step, agent }).catch(showError);
+  }, [agents, hostId, step, agent, showError]);
 
   function closeTab(): void {
     void terminal.closeTab(id);
@@ -72,27 +88,34 @@ function SetupResult({
   );
 }
 
-interface Props {
-  tabId: string;
-  onOpenUrl(url: string): void;
-  onDone(): void;
-}
-
-/** Drawn below a terminal tab that installs an agent or signs in to one. */
-export function SignInAccessory({ tabId, onOpenUrl, onDone }: Props) {
+function SetupTabAccessory({
+  tab,
+  task,
+  onOpenUrl,
+  onDone,
+}: SetupResultProps & Pick<Props, 'onOpenUrl'>) {
+  const { id, hostId, status } = tab;
   const { terminal } = useServices();
-  const tab = useStore(terminal.store, state =>
-    state.tabs.find(({ id }) => id === tabId),
-  );
-  const task = tab && parseSetupTag(tab.tag);
-  if (!task) {
-    return null;
-  }
-  if (tab.status.state === 'ended') {
+  const { state } = useConnectionStatus(hostId);
+  const isSignIn = task.step === 'signIn';
+  const isDetached =
+    isSignIn &&
+    status.state === 'ended' &&
+    status.exitCode === null &&
+    (state === 'reconnecting' || state === 'failed');
+
+  // Without tmux, a dropped connection ends the tab. Its command attaches to the same sign-in again.
+  useEffect(() => {
+    if (isDetached) {
+      terminal.restartTab(id);
+    }
+  }, [terminal, id, isDetached]);
+
+  if (status.state === 'ended' && !isDetached) {
     return <SetupResult tab={tab} task={task} onDone={onDone} />;
   }
   return (
-    task.step === 'signIn' && (
+    isSignIn && (
       <SignInActions
         tab={tab}
         takesPastedCode={task.agent === 'agentA'}
@@ -100,4 +123,20 @@ export function SignInAccessory({ tabId, onOpenUrl, onDone }: Props) {
       />
     )
   );
+}
+
+interface Props {
+  tabId: string;
+  onOpenUrl(url: string): void;
+  onDone(): void;
+}
+
+/** Drawn below a terminal tab that installs an agent or signs in to one. */
+export function SignInAccessory({ tabId, ...callbacks }: Props) {
+  const { terminal } = useServices();
+  const tab = useStore(terminal.store, state =>
+    state.tabs.find(({ id }) => id === tabId),
+  );
+  const task = tab && parseSetupTag(tab.tag);
+  return task && <SetupTabAccessory tab={tab} task={task} {...callbacks} />;
 }

@@ -15,15 +15,21 @@ export const chat = {
   modes: { projectWrite: 'Project write', readOnly: 'Read-only' },
   modeDescriptions: {
     projectWrite: 'Can change files in the project folder, and nowhere else',
+    homeWrite: 'Can change any file in your home folder',
     readOnly: 'Can read files, and change none',
   },
   empty: {
     title: 'What should {{name}} do?',
     inProject:
-      'It works in {{folder}}, and goes on if you lose your connection.',
+      'It works in “{{folder}}”, and goes on if you lose your connection.',
     inHome:
       'It would work in your whole home folder. Choose a project to keep it to that.',
     chooseFolder: 'Choose project folder',
+  },
+  otherChat: {
+    needsInput: '{{name}} needs you in another chat.',
+    unread: '{{name}} has finished in another chat.',
+    open: 'Open',
   },
   composer: {
     message: 'Message',

@@ -17,14 +17,20 @@ export const chat: typeof en.chat = {
   modes: { projectWrite: 'Editar proyecto', readOnly: 'Solo lectura' },
   modeDescriptions: {
     projectWrite: 'Solo puede cambiar archivos de la carpeta del proyecto',
+    homeWrite: 'Puede cambiar cualquier archivo de tu carpeta personal',
     readOnly: 'Puede leer archivos, pero no cambiarlos',
   },
   empty: {
     title: '¿Qué debe hacer {{name}}?',
-    inProject: 'Trabaja en {{folder}} y sigue aunque pierdas la conexión.',
+    inProject: 'Trabaja en «{{folder}}» y sigue aunque pierdas la conexión.',
     inHome:
       'Trabajaría en toda tu carpeta personal. Elige un proyecto para que se limite a él.',
     chooseFolder: 'Elegir carpeta del proyecto',
+  },
+  otherChat: {
+    needsInput: '{{name}} te necesita en otro chat.',
+    unread: '{{name}} terminó en otro chat.',
+    open: 'Abrir',
   },
   composer: {
     message: 'Mensaje',

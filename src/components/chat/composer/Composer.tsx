@@ -2,16 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Square from 'lucide-react-native/icons/square';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing, typeScale, useTheme } from '../../../theme';
 import { IconButton, useDialogs } from '../../ui';
 import { useChatState, useChatView } from '../ChatViewContext';
+import { useDoubleTapGuard } from '../useDoubleTapGuard';
 import { DraftImages } from './DraftImages';
 
-/** Stop takes the position of Send, so the second tap of a double tap would land on it. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
 const LINE_HEIGHT = 20;
 const MAX_VISIBLE_LINE_COUNT = 6;
 
@@ -25,25 +24,16 @@ export function Composer() {
   const isRunning = useChatState(
     state => state.activeRun !== null || state.queuedInstructions.length > 0,
   );
-  const [hasJustSent, setHasJustSent] = useState(false);
+  const [sendCount, setSendCount] = useState(0);
+  const isStopGuarded = useDoubleTapGuard(sendCount);
   const attachment = useMutation({
     mutationFn: () => chat.attachImages(),
     onError: showError,
   });
   const hasDraft = text.trim() !== '' || imageNames.length > 0;
 
-  useEffect(() => {
-    if (hasJustSent) {
-      const timer = setTimeout(
-        () => setHasJustSent(false),
-        DOUBLE_TAP_INTERVAL_MS,
-      );
-      return () => clearTimeout(timer);
-    }
-  }, [hasJustSent]);
-
   function sendDraft(): void {
-    setHasJustSent(true);
+    setSendCount(sendCount + 1);
     chat.sendDraft().catch(showError);
   }
 
@@ -87,7 +77,7 @@ export function Composer() {
             iconSize={16}
             color="danger"
             label={t('chat.composer.stop')}
-            disabled={hasJustSent}
+            disabled={isStopGuarded}
             onPress={() => chat.stopRun().catch(showError)}
             style={{ backgroundColor: colors.dangerTint }}
           />

@@ -4,13 +4,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { useConnectionStatus } from '../../../hooks/useConnectionStatus';
 import { MIN_TOUCH_SIZE, spacing, useTheme } from '../../../theme';
 import { AppText, Touchable } from '../../ui';
-import { useChatState, useChatView } from '../ChatViewContext';
+import { useChatState } from '../ChatViewContext';
 import { describeTasks, RunProgress } from '../feed/RunProgress';
 import { formatDuration } from '../formatDuration';
-import { getRunStatus } from './getRunStatus';
+import { useRunStatus } from '../useRunStatus';
 
 const BUSY_STATUSES = ['working', 'sending', 'stopping', 'catchingUp'];
 const MAX_PROGRESS_HEIGHT = 220;
@@ -33,9 +32,7 @@ function ElapsedTime({ startedAt }: { startedAt: number }) {
 export function RunStatusBar() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { hostId } = useChatView();
-  const isConnected = useConnectionStatus(hostId).state === 'connected';
-  const status = useChatState(state => getRunStatus(state, isConnected));
+  const status = useRunStatus();
   const run = useChatState(state => state.activeRun);
   const [isExpanded, setIsExpanded] = useState(false);
   if (!status) {

@@ -1,17 +1,40 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import type { AgentAction } from '../../../agents/transcript/items';
-import { parseDiffLines } from '../../../utils/diffLines';
-import { DiffView } from '../../diff/DiffView';
+import { parseDiffLines, type DiffLine } from '../../../utils/diffLines';
+import { DiffRow } from '../../diff/DiffView';
 import { AppText } from '../../ui';
-import { TextExcerpt } from './Excerpt';
+import { ListExcerpt, TextExcerpt } from './Excerpt';
 import { FeedCard } from './FeedCard';
 
-function InlineDiff({ diff }: { diff: string }) {
-  const lines = useMemo(() => parseDiffLines(diff), [diff]);
+const KINDS_BY_MARKER: Record<string, DiffLine['kind']> = {
+  '+': 'added',
+  '-': 'removed',
+};
+
+/** A proposed replacement has no hunk header, because its position in the file is not known yet. */
+function parseActionDiff(diff: string): DiffLine[] {
+  return diff.startsWith('@@')
+    ? parseDiffLines(diff)
+    : diff.split('\n').map(line => ({
+        kind: KINDS_BY_MARKER[line.charAt(0)] ?? 'context',
+        text: line.slice(1),
+      }));
+}
+
+function InlineDiff({ id, diff }: { id: string; diff: string }) {
+  const lines = useMemo(() => parseActionDiff(diff), [diff]);
+  const digitCount = String(
+    Math.max(0, ...lines.map(line => line.lineNumber ?? 0)),
+  ).length;
   return (
-    <FeedCard style={styles.diff}>
-      <DiffView lines={lines} />
+    <FeedCard>
+      <ListExcerpt id={id} content={lines}>
+        {visibleLines =>
+          visibleLines.map((line, index) => (
+            <DiffRow key={index} line={line} digitCount={digitCount} />
+          ))
+        }
+      </ListExcerpt>
     </FeedCard>
   );
 }
@@ -41,9 +64,7 @@ export function ActionDetails({
           )}
         </TextExcerpt>
       )}
-      {!!diff && <InlineDiff diff={diff} />}
+      {!!diff && <InlineDiff id={`${id}/diff`} diff={diff} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ diff: { height: 220 } });

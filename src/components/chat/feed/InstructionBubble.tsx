@@ -5,6 +5,7 @@ import { radii, spacing, useTheme } from '../../../theme';
 import { AppText, Button, useDialogs } from '../../ui';
 import { ChatImage } from '../ChatImage';
 import { useChatState, useChatView } from '../ChatViewContext';
+import { useRunStatus } from '../useRunStatus';
 import { TextExcerpt } from './Excerpt';
 
 export function InstructionBubble({
@@ -51,10 +52,14 @@ export function QueuedInstruction({
 }) {
   const { t } = useTranslation();
   const { chat } = useChatView();
+  const isSending = useRunStatus() === 'sending';
   const { showError } = useDialogs();
   const isCancelling = useChatState(state =>
     state.stoppingRunIds.includes(instruction.id),
   );
+  if (isSending) {
+    return <InstructionBubble instruction={instruction} />;
+  }
   return (
     <>
       <InstructionBubble instruction={instruction} />

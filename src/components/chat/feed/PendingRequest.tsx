@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../../theme';
 import { AppText, Banner, SheetButtons, useDialogs } from '../../ui';
 import { useChatState, useChatView } from '../ChatViewContext';
+import { useDoubleTapGuard } from '../useDoubleTapGuard';
 import { FeedCard } from './FeedCard';
 
 interface Props {
@@ -30,6 +31,7 @@ export function PendingRequest({
   const isAnswering = useChatState(state =>
     state.answeringItemIds.includes(itemId),
   );
+  const isGuarded = useDoubleTapGuard(itemId);
   return (
     <FeedCard
       padded
@@ -46,7 +48,7 @@ export function PendingRequest({
       ) : (
         <SheetButtons
           {...labels}
-          isConfirmDisabled={answers?.includes('')}
+          isConfirmDisabled={isGuarded || answers?.includes('')}
           onConfirm={() =>
             chat
               .answerRequest(itemId, { isAllowed: true, answers })

@@ -53,6 +53,28 @@ function parseReply(
   return { reply, tokens, rows };
 }
 
+/** An approval and its step show the same action: the approval while it waits, the step once allowed. */
+function omitDuplicateActions(items: ChatItem[]): ChatItem[] {
+  const awaitedTitles = items.flatMap(item =>
+    item.type === 'request' && item.status === 'pending'
+      ? item.action.title
+      : [],
+  );
+  return items.filter(item => {
+    switch (item.type) {
+      case 'step':
+        return (
+          item.status !== 'running' ||
+          !awaitedTitles.includes(item.action.title)
+        );
+      case 'request':
+        return item.status !== 'allowed' || item.questions.length > 0;
+      default:
+        return true;
+    }
+  });
+}
+
 /**
  * Makes each Markdown block a row, so that a long reply is virtualized too. An unchanged row keeps
  * its identity and is not rendered again.
@@ -69,7 +91,7 @@ export function createRowBuilder() {
   }
 
   return (items: ChatItem[], queuedInstructions: Instruction[]): FeedRow[] => [
-    ...items.flatMap(item =>
+    ...omitDuplicateActions(items).flatMap(item =>
       item.type === 'reply' ? listReplyRows(item) : item,
     ),
     ...queuedInstructions.map(instruction => ({

@@ -88,8 +88,7 @@ function SignInStep({ hostId, agent, cli, onOpenTerminal }: StepProps) {
   const setUsesApiKey = (isUsed: boolean) =>
     agents.setup.setUsesApiKey(hostId, agent, isUsed);
 
-  async function startSignIn(): Promise<void> {
-    await setUsesApiKey(false);
+  function startSignIn(): void {
     showCommandTab(terminal, {
       hostId,
       title: t('chat.setup.signInTab', { name }),
@@ -131,7 +130,7 @@ function SignInStep({ hostId, agent, cli, onOpenTerminal }: StepProps) {
           variant={isInstalled && !cli.isReady ? 'primary' : 'secondary'}
           label={t('chat.setup.signIn', { provider: providerName })}
           disabled={!isInstalled}
-          onPress={() => startSignIn().catch(showError)}
+          onPress={startSignIn}
         />
       )}
       <Button

@@ -16,8 +16,8 @@ import { AppText, Button, IconButton, useCopyText, useDialogs } from '../../ui';
 
 /** Several screens of output. It bounds the text that is searched for each new chunk. */
 const MAX_OUTPUT_LENGTH = 20_000;
-/** One word of printable ASCII. */
-const PASTED_CODE_PATTERN = /^[!-~]+$/;
+/** Claude Code's `CODE#STATE`. After a sign-in page, other clipboard text is often a password. */
+const PASTED_CODE_PATTERN = /^[\w-]{8,}#[\w-]{8,}$/;
 
 function useSignInPrompt(tabId: string): SignInPrompt {
   const { terminal } = useServices();
@@ -60,7 +60,7 @@ export function SignInActions({ tab, takesPastedCode, onOpenUrl }: Props) {
     if (!PASTED_CODE_PATTERN.test(text)) {
       throw new AppError(
         'signInCodeInvalid',
-        'The clipboard text is not a single ASCII word',
+        'The clipboard text is not in the form CODE#STATE',
       );
     }
     terminal.sendText(tab.id, `${text}\r`);

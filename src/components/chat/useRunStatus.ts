@@ -1,7 +1,8 @@
-import type { ChatState } from '../../../agents/types';
+import type { ChatState } from '../../agents/types';
+import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useChatState, useChatView } from './ChatViewContext';
 
-/** Returns a key of the `chat.status` translations, or `null` for an idle chat. */
-export function getRunStatus(state: ChatState, isConnected: boolean) {
+function getRunStatus(state: ChatState, isConnected: boolean) {
   const { activeRun, queuedInstructions, stoppingRunIds, answeringItemIds } =
     state;
   const runId = activeRun?.id ?? queuedInstructions[0]?.id;
@@ -27,7 +28,14 @@ export function getRunStatus(state: ChatState, isConnected: boolean) {
     return 'needsInput';
   }
   if (!isConnected) {
-    return 'detached';
+    return answeringItemIds.length > 0 ? 'sendsOnReconnect' : 'detached';
   }
   return state.isCatchingUp ? 'catchingUp' : 'working';
+}
+
+/** Returns a key of the `chat.status` translations, or `null` for an idle chat. */
+export function useRunStatus() {
+  const { hostId } = useChatView();
+  const isConnected = useConnectionStatus(hostId).state === 'connected';
+  return useChatState(state => getRunStatus(state, isConnected));
 }
