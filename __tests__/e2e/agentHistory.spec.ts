@@ -80,3 +80,15 @@ test('Continue in terminal resumes the session in the CLI', async ({
   await expect.poll(terminal.readScreen, RUN_TIMEOUT).toContain('I created');
   await app.captureScreen('continue-in-terminal');
 });
+
+test('Git opens in the folder of the chat, with the changes of the agent', async ({
+  page,
+  openAgentChat,
+}) => {
+  const { chat } = await openAgentChat('Codex');
+  await chat.runTurn('Create a file named added.txt');
+
+  await chat.chooseOption('Git');
+
+  await expect(getButton(page, 'Stage added.txt')).toBeVisible();
+});

@@ -51,9 +51,9 @@ for (const hasTmux of [true, false]) {
     }
     await getButton(page, 'Sign in with Anthropic').tap(RUN_TIMEOUT);
     await chat.tapButton('Open in system browser');
-    expect(await app.controls.getOpenedUrls()).toEqual([
-      buildSignInUrl(model.url),
-    ]);
+    await expect
+      .poll(() => app.controls.getOpenedUrls())
+      .toEqual([buildSignInUrl(model.url)]);
     await app.captureScreen('setup-sign-in');
 
     await app.controls.setLifecycleState('background');

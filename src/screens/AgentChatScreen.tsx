@@ -23,6 +23,7 @@ interface Props {
   callbacks: ChatCallbacks;
   onBack(): void;
   onOpenHistory(): void;
+  onOpenGit(projectPath: string): void;
   onOpenTerminal(): void;
 }
 
@@ -30,6 +31,7 @@ export function AgentChatScreen({
   hostId,
   onBack,
   onOpenHistory,
+  onOpenGit,
   ...chatProps
 }: Props) {
   const { t } = useTranslation();
@@ -38,6 +40,7 @@ export function AgentChatScreen({
   const host = useHost(hostId);
   const hostAgents = useHostAgents(hostId);
   const showMenu = useChatMenu({
+    onOpenGit,
     onOpenTerminal: chatProps.onOpenTerminal,
     onOpenSetup: chatProps.callbacks.onOpenSetup,
   });

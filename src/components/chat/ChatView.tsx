@@ -30,7 +30,7 @@ interface Props {
 export function ChatView({ record, isFocused, callbacks }: Props) {
   const { id, hostId, agent, projectPath } = record;
   const { t } = useTranslation();
-  const { agents } = useServices();
+  const { agents, projects } = useServices();
   const { showToast, showError } = useDialogs();
   const [chat] = useState(() => agents.getChat(id));
   const [rowStates] = useState(() => createStore(() => ({})));
@@ -64,6 +64,7 @@ export function ChatView({ record, isFocused, callbacks }: Props) {
   async function selectDirectory(path: string) {
     setIsPickerOpen(false);
     await agents.setProjectPath(hostId, path);
+    await projects.saveDirectory(hostId, path);
     if (agents.store.getState().hosts.get(hostId)?.currentChat?.id !== id) {
       showToast(t('chat.newChatInFolder', { folder: getBaseName(path) }));
     }

@@ -102,7 +102,7 @@ function SetupTabAccessory({
     isSignIn &&
     status.state === 'ended' &&
     status.exitCode === null &&
-    (state === 'reconnecting' || state === 'failed');
+    state !== 'closed';
 
   // Without tmux, a dropped connection ends the tab. Its command attaches to the same sign-in again.
   useEffect(() => {

@@ -1,3 +1,4 @@
+import GitBranch from 'lucide-react-native/icons/git-branch';
 import Settings from 'lucide-react-native/icons/settings-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +12,16 @@ import { showCommandTab } from './commandTabs';
 
 interface Callbacks {
   onOpenTerminal(): void;
-  /** Adds the setup screen to the menu. */
+  onOpenGit?(projectPath: string): void;
   onOpenSetup?(): void;
 }
 
 /** Returns a function that shows a chat's menu. Its `chat` is `undefined` before the first instruction. */
-export function useChatMenu({ onOpenTerminal, onOpenSetup }: Callbacks) {
+export function useChatMenu({
+  onOpenTerminal,
+  onOpenGit,
+  onOpenSetup,
+}: Callbacks) {
   const { t } = useTranslation();
   const { agents, terminal } = useServices();
   const { chooseOption, confirmAction, showError } = useDialogs();
@@ -63,6 +68,13 @@ export function useChatMenu({ onOpenTerminal, onOpenSetup }: Callbacks) {
         label: t('chat.continueInTerminal'),
         icon: SESSION_ICONS.terminal,
         value: () => continueInTerminal(chat),
+      });
+    }
+    if (chat && onOpenGit) {
+      options.push({
+        label: t('hosts.tools.git'),
+        icon: GitBranch,
+        value: () => onOpenGit(chat.projectPath),
       });
     }
     if (onOpenSetup) {

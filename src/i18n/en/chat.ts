@@ -187,5 +187,5 @@ export const chatErrors = {
   agentRunInProgress:
     'The agent is still working in this chat. Stop it or let it finish first.',
   signInCodeInvalid:
-    'The clipboard has no sign-in code. Copy it from the sign-in page first.',
+    'The clipboard has no sign-in code. Copy it from the sign-in page, or use the terminal’s Paste key.',
 };

@@ -188,5 +188,5 @@ export const chatErrors: typeof en.chatErrors = {
   agentRunInProgress:
     'El agente sigue trabajando en este chat. Detenlo o espera a que termine.',
   signInCodeInvalid:
-    'El portapapeles no tiene un código de acceso. Cópialo antes de la página de acceso.',
+    'El portapapeles no tiene un código de acceso. Cópialo de la página de acceso o usa la tecla Pegar de la terminal.',
 };

@@ -49,6 +49,7 @@ function AgentChatRoute({
       isFocused={useIsFocused()}
       callbacks={callbacks}
       onBack={goBack}
+      onOpenGit={path => openRoute('Git', { hostId, path })}
       onOpenHistory={() => navigation.navigate('AgentHistory', { hostId })}
       onOpenTerminal={() => openRoute('Terminal')}
     />

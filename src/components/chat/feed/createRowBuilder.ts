@@ -5,6 +5,7 @@ import type {
   Instruction,
   ItemOfType,
 } from '../../../agents/transcript/items';
+import { getBaseName } from '../../../utils/remotePath';
 import { parseBlocks } from '../markdown/parseBlocks';
 
 interface BlockRow {
@@ -53,11 +54,12 @@ function parseReply(
   return { reply, tokens, rows };
 }
 
-/** An approval and its step show the same action: the approval while it waits, the step once allowed. */
+/** An approval and its step show the same action: the approval while it waits, then the step. A denial stays. */
 function omitDuplicateActions(items: ChatItem[]): ChatItem[] {
+  // A step can have the relative form of its approval's path.
   const awaitedTitles = items.flatMap(item =>
     item.type === 'request' && item.status === 'pending'
-      ? item.action.title
+      ? getBaseName(item.action.title)
       : [],
   );
   return items.filter(item => {
@@ -65,10 +67,14 @@ function omitDuplicateActions(items: ChatItem[]): ChatItem[] {
       case 'step':
         return (
           item.status !== 'running' ||
-          !awaitedTitles.includes(item.action.title)
+          !awaitedTitles.includes(getBaseName(item.action.title))
         );
       case 'request':
-        return item.status !== 'allowed' || item.questions.length > 0;
+        return (
+          item.status === 'pending' ||
+          item.status === 'denied' ||
+          item.questions.length > 0
+        );
       default:
         return true;
     }
