@@ -1,4 +1,10 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -56,9 +62,10 @@ export function TerminalScreen({
     }
   }, [isVisible, hasTabs]);
 
-  function setInputMode(tabId: string, mode: InputMode): void {
+  // Stable, so that a change in one tab does not render the other panes.
+  const setInputMode = useCallback((tabId: string, mode: InputMode) => {
     setInputModes(modes => ({ ...modes, [tabId]: mode }));
-  }
+  }, []);
 
   if (!activeTab) {
     return null;
@@ -84,10 +91,10 @@ export function TerminalScreen({
               tab={tab}
               isVisible={isVisible && tab === activeTab}
               inputMode={inputModes[tab.id] ?? 'keys'}
-              accessory={renderAccessory(tab.id)}
-              onChangeInputMode={mode => setInputMode(tab.id, mode)}
+              renderAccessory={renderAccessory}
+              onChangeInputMode={setInputMode}
               onOpenUrl={onOpenUrl}
-              onEditHost={() => onEditHost(tab.hostId)}
+              onEditHost={onEditHost}
             />
           ))}
       </View>

@@ -1,5 +1,5 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -20,18 +20,18 @@ interface Props {
   tab: TerminalTab;
   isVisible: boolean;
   inputMode: InputMode;
-  accessory: ReactNode;
-  onChangeInputMode(mode: InputMode): void;
+  renderAccessory(tabId: string): ReactNode;
+  onChangeInputMode(tabId: string, mode: InputMode): void;
   onOpenUrl(url: string): void;
-  onEditHost(): void;
+  onEditHost(hostId: string): void;
 }
 
 /** One tab. It keeps its size while hidden, so that its page loses nothing and its program is not resized. */
-export function TerminalPane({
+export const TerminalPane = memo(function TerminalPaneContent({
   tab,
   isVisible,
   inputMode,
-  accessory,
+  renderAccessory,
   onChangeInputMode,
   onOpenUrl,
   onEditHost,
@@ -79,18 +79,21 @@ export function TerminalPane({
           )}
         </View>
       </GestureDetector>
-      {accessory}
+      {renderAccessory(tab.id)}
       <View collapsable={false} aria-hidden={!hasStarted}>
         <InputArea
           tab={tab}
           page={page}
           mode={inputMode}
           isVisible={isVisible && hasStarted}
-          onChangeMode={onChangeInputMode}
+          onChangeMode={mode => onChangeInputMode(tab.id, mode)}
         />
       </View>
       {!hasStarted && (
-        <FirstConnectionState tab={tab} onEditHost={onEditHost} />
+        <FirstConnectionState
+          tab={tab}
+          onEditHost={() => onEditHost(tab.hostId)}
+        />
       )}
       {page.prompt && (
         <PagePromptSheet
@@ -104,7 +107,7 @@ export function TerminalPane({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hidden: { opacity: 0, pointerEvents: 'none' },
