@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SignInAccessory } from '../components/chat/SignInAccessory';
+import { InertView } from '../components/ui';
 import { TerminalScreen } from '../screens/TerminalScreen';
 import { useAppNavigation } from './useAppNavigation';
 
@@ -8,9 +9,8 @@ export function TerminalLayer({ isVisible }: { isVisible: boolean }) {
   const { openRoute, goBack } = useAppNavigation();
   const openUrl = (url: string) => openRoute('Browser', { url });
   return (
-    <View
-      collapsable={false}
-      aria-hidden={!isVisible}
+    <InertView
+      isInert={!isVisible}
       style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
     >
       <TerminalScreen
@@ -27,7 +27,7 @@ export function TerminalLayer({ isVisible }: { isVisible: boolean }) {
           />
         )}
       />
-    </View>
+    </InertView>
   );
 }
 

@@ -9,6 +9,7 @@ import {
   typeScale,
   useTheme,
 } from '../../theme';
+import { useTabIndex } from './InertView';
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -54,6 +55,7 @@ export function InputBox({
       )}
       <TextInput
         aria-label={label}
+        tabIndex={useTabIndex()}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

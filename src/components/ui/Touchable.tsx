@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useTabIndex } from './InertView';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -19,6 +20,7 @@ export function Touchable({
   return (
     <Pressable
       role="button"
+      tabIndex={useTabIndex()}
       {...pressableProps}
       disabled={disabled}
       style={({ pressed }) => [

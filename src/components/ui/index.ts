@@ -9,6 +9,7 @@ export { Field } from './Field';
 export { FormTextField } from './FormTextField';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { InertView } from './InertView';
 export { InputBox } from './InputBox';
 export { LoadingState } from './LoadingState';
 export { ProgressBar } from './ProgressBar';
