@@ -26,6 +26,9 @@ export function SessionRow({ session, onOpen }: Props) {
   const title = isTerminal
     ? `${kind} ${session.title ?? ''}`.trim()
     : session.title || kind;
+  // A host can have many open files, which differ only by name.
+  const [label, detail] =
+    session.kind === 'editor' ? [title, hostName] : [hostName, title];
 
   async function closeSession() {
     await (isTerminal
@@ -36,8 +39,8 @@ export function SessionRow({ session, onOpen }: Props) {
   return (
     <Row
       aria-label={sessionName}
-      label={hostName}
-      description={`${title} · ${state}`}
+      label={label}
+      description={`${detail} · ${state}`}
       icon={SESSION_ICONS[session.kind]}
       tone={STATE_TONES[session.state]}
       onPress={() => onOpen(session)}
