@@ -198,6 +198,12 @@ describe.each(PROTOCOLS)('saving over %s', protocol => {
       expect(app.readText('f')).toBe('theirs');
     });
 
+    test('a conflict leaves no sibling', async () => {
+      await provokeConflict();
+
+      expect(app.listNames()).toEqual(['f']);
+    });
+
     test('Overwrite saves the edited text', async () => {
       const file = await provokeConflict();
 
