@@ -43,7 +43,7 @@ if [ "$*" = 'auth login' ]; then
   echo "If the browser didn't open, visit: ${buildSignInUrl(modelUrl)}"
   printf 'Paste code here if prompted > '
   read -r code
-  [ "\${code%#*}" = ${PRACTICE_SIGN_IN_CODE} ] || { echo 'Invalid code.'; exit 1; }
+  [ "$code" = ${PRACTICE_PASTED_CODE} ] || { echo 'Invalid code.'; exit 1; }
   echo '{"primaryApiKey":"${PRACTICE_ACCOUNT_KEY}","hasCompletedOnboarding":true}' > ~/.claude.json
   echo 'Login successful.'
   exit

@@ -9,7 +9,7 @@ import {
   buildCodexLauncher,
   buildLocalCurl,
   PRACTICE_ACCOUNT_KEY,
-  PRACTICE_SIGN_IN_CODE,
+  PRACTICE_PASTED_CODE,
 } from './practiceScripts';
 import { stagePinnedClis } from './stagePinnedClis';
 import type { ScriptedModel } from './startScriptedModel';
@@ -19,7 +19,7 @@ export const LOCAL_TOOLS_DIRECTORY = '../agents/bin';
 
 const PROGRAM_NAMES = { agentA: 'claude', agentB: 'codex' };
 const SIGN_IN_SCRIPTS = {
-  agentA: `echo ${PRACTICE_SIGN_IN_CODE} | "$1" auth login`,
+  agentA: `echo ${PRACTICE_PASTED_CODE} | "$1" auth login`,
   agentB: `echo ${PRACTICE_ACCOUNT_KEY} | "$1" login --with-api-key`,
 };
 const CREDENTIAL_PATHS = { agentA: '.claude.json', agentB: '.codex/auth.json' };
