@@ -12,15 +12,15 @@ function collectNodeGarbage() {
 
 /** Runs in the page: the smallest client of `Remote`. */
 function createDriver({ hostname, port, username, password }) {
-  const ignore = () => undefined;
+  const ignoreEvent = () => undefined;
   const createClient = (listener = {}) =>
     window.paguroDev.platform.remote.createSshClient(
       { hostname, port, username, authMethod: 'password' },
       {
         verifyHostKey: async () => true,
         getPassword: async () => password,
-        onBanner: ignore,
-        onDisconnect: ignore,
+        onBanner: ignoreEvent,
+        onDisconnect: ignoreEvent,
         ...listener,
       },
     );
@@ -34,7 +34,7 @@ function createDriver({ hostname, port, username, password }) {
     const command = { chunks: [], ...Promise.withResolvers() };
     command.channel = await client.openExec(commandLine, {
       onStdout: chunk => command.chunks.push(chunk),
-      onStderr: ignore,
+      onStderr: ignoreEvent,
       onClose: () => command.resolve(new Blob(command.chunks)),
     });
     return { channel: command.channel, output: command.promise };

@@ -3,7 +3,7 @@ import { createLoginMemory } from '../../src/services/connections/createLoginMem
 import type { HostFields } from '../../src/services/hosts/hostSchema';
 import type { SeedHost } from './SeedHost';
 
-const DEFAULT_FIELDS: Omit<HostFields, 'name'> = {
+export const DEFAULT_HOST_FIELDS: Omit<HostFields, 'name'> = {
   hostname: 'server.invalid',
   port: 22,
   protocol: 'ssh',
@@ -34,7 +34,7 @@ export async function seedHosts(
   const keyIds: Record<string, string> = {};
   for (const seed of seeds) {
     const { password, privateKey, trustedKey, group, jumpHost, ...rest } = seed;
-    const fields = { ...DEFAULT_FIELDS, ...rest };
+    const fields = { ...DEFAULT_HOST_FIELDS, ...rest };
     if (privateKey) {
       const keyImport = { label: `${seed.name} key`, keyText: privateKey };
       keyIds[privateKey] ??= (await keys.importKey(keyImport)).id;

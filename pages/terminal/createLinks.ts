@@ -3,19 +3,17 @@ import type { Terminal } from '@xterm/xterm';
 import type { Grid, Point } from './createGrid';
 import { postEvent } from './pageEvents';
 
-export type Links = ReturnType<typeof createLinks>;
-
 /** Reports http(s) links, both in plain text and from OSC 8, when they are clicked or tapped. */
 export function createLinks(terminal: Terminal, grid: Grid) {
   let activationCount = 0;
 
-  function activate(_event: MouseEvent, url: string): void {
+  function reportLink(_event: MouseEvent, url: string): void {
     activationCount += 1;
     postEvent({ type: 'openLink', url });
   }
 
-  terminal.loadAddon(new WebLinksAddon(activate));
-  terminal.options.linkHandler = { activate };
+  terminal.loadAddon(new WebLinksAddon(reportLink));
+  terminal.options.linkHandler = { activate: reportLink };
 
   /** Returns whether there was a link at `point`. xterm.js finds links only under a mouse pointer. */
   function activateLinkAt(point: Point): boolean {

@@ -1,3 +1,4 @@
+import { DEFAULT_HOST_FIELDS } from '../../../dev/preview/seedHosts';
 import { startDelayProxy } from '../../../dev/servers/delayProxy';
 import { startSshServer } from '../../../dev/servers/sshServer';
 import { createServices } from '../../../src/createServices';
@@ -55,18 +56,11 @@ export async function launchApp(existingPlatform?) {
     const { hostname, port, username } = server;
     return hosts.createHost(
       {
+        ...DEFAULT_HOST_FIELDS,
         name: 'practice',
         hostname,
         port,
         username,
-        protocol: 'ssh',
-        authMethod: 'password',
-        keyId: null,
-        groupId: null,
-        jumpHostId: null,
-        pinned: false,
-        defaultPath: '',
-        keepShellRunning: false,
         ...fields,
       },
       password,

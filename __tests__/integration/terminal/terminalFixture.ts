@@ -1,3 +1,4 @@
+import { DEFAULT_HOST_FIELDS } from '../../../dev/preview/seedHosts';
 import { startDelayProxy } from '../../../dev/servers/delayProxy';
 import type { DropbearServer } from '../../../dev/servers/dropbearServer';
 import { startSshServer } from '../../../dev/servers/sshServer';
@@ -53,18 +54,11 @@ export async function startFixture(
   let services = await launchServices(platform);
   const { id: hostId } = await services.hosts.createHost(
     {
+      ...DEFAULT_HOST_FIELDS,
       name: 'Practice',
       hostname: server.hostname,
       port: proxy.port,
-      protocol: 'ssh',
       username: server.username,
-      authMethod: 'password',
-      keyId: null,
-      groupId: null,
-      jumpHostId: null,
-      pinned: false,
-      defaultPath: '',
-      keepShellRunning: false,
       ...hostFields,
     },
     server.password,

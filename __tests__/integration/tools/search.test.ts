@@ -3,7 +3,7 @@ import { searchProject } from '../../../src/services/search/searchProject';
 import { waitUntil } from '../../support/waitUntil';
 import { launchWithBusyBox, launchWithServer, ODD_NAMES } from './support';
 
-function search(app, query: string, request = {}, options = {}) {
+function searchProjectFiles(app, query: string, request = {}, options = {}) {
   return searchProject(
     app.lease,
     {
@@ -37,7 +37,7 @@ describe.each([
     ODD_NAMES.forEach(name =>
       app.server.writeFile(`work/${name}`, 'one\r\n  a Needle:3: x\r\n'),
     );
-    const { directory, matches } = await search(app, 'needle');
+    const { directory, matches } = await searchProjectFiles(app, 'needle');
     expect(directory).toBe(app.server.resolvePath('work'));
     expect(new Set(matches)).toEqual(
       new Set(
@@ -50,7 +50,7 @@ describe.each([
     const queries = ['--help', `it's "$(echo x)" \`id\``, 'a.*[b\\', 'año %s'];
     app.server.writeFile('work/a.txt', queries.join('\n'));
     for (const query of queries) {
-      expect((await search(app, query)).matches).toMatchObject([
+      expect((await searchProjectFiles(app, query)).matches).toMatchObject([
         { text: query },
       ]);
     }
@@ -58,7 +58,7 @@ describe.each([
 
   test('applies the case and regex options', async () => {
     app.server.writeFile('work/a.txt', 'Tide\ntide\ntiide\n');
-    const { matches } = await search(app, '^ti+de$', {
+    const { matches } = await searchProjectFiles(app, '^ti+de$', {
       isCaseSensitive: true,
       isRegex: true,
     });
@@ -67,7 +67,9 @@ describe.each([
 
   test('an invalid regular expression has the program’s message', async () => {
     app.server.writeFile('work/a.txt', 'text\n');
-    await expect(search(app, '[a', { isRegex: true })).rejects.toMatchObject({
+    await expect(
+      searchProjectFiles(app, '[a', { isRegex: true }),
+    ).rejects.toMatchObject({
       code: 'searchFailed',
       params: {
         detail: expect.stringMatching(/unclosed|unmatched|bad regex/i),
@@ -80,20 +82,20 @@ describe.each([
     [200_000, 'limit'],
   ])('%d matching lines end as "%s"', async (lineCount, ending) => {
     app.server.writeFile('work/a.txt', 'needle\n'.repeat(lineCount));
-    const result = await search(app, 'needle');
+    const result = await searchProjectFiles(app, 'needle');
     expect([result.matches.length, result.ending]).toEqual([1000, ending]);
   });
 
   test('skips .git', async () => {
     app.server.writeFile('work/.git/config', 'needle\n');
     app.server.writeFile('work/a.txt', 'other\n');
-    expect((await search(app, 'needle')).matches).toEqual([]);
+    expect((await searchProjectFiles(app, 'needle')).matches).toEqual([]);
   });
 
   test('names an unreadable file beside the matches', async () => {
     app.server.writeFile('work/secret.txt', 'needle\n', 0o000);
     app.server.writeFile('work/a.txt', 'needle\n');
-    const { matches, warning } = await search(app, 'needle');
+    const { matches, warning } = await searchProjectFiles(app, 'needle');
     expect(matches).toHaveLength(1);
     expect(warning).toContain('secret.txt: Permission denied');
   });
@@ -103,7 +105,9 @@ test('a directory name stays text', async () => {
   const app = await launchWithServer();
   for (const directory of ODD_NAMES) {
     app.server.writeFile(`${directory}/a.txt`, 'needle\n');
-    expect(await search(app, 'needle', { directory })).toMatchObject({
+    expect(
+      await searchProjectFiles(app, 'needle', { directory }),
+    ).toMatchObject({
       directory: app.server.resolvePath(directory),
       matches: [{ path: 'a.txt' }],
     });
@@ -127,7 +131,9 @@ describe('a channel opened ahead of the search', () => {
   });
 
   test('carries the search', async () => {
-    expect((await search({ lease: shell }, query)).matches).toHaveLength(1);
+    expect(
+      (await searchProjectFiles({ lease: shell }, query)).matches,
+    ).toHaveLength(1);
     expect(countSessions()).toBe(1);
   });
 
@@ -135,19 +141,23 @@ describe('a channel opened ahead of the search', () => {
     app.proxy.cut();
     await waitUntil(() => app.lease.getStatus().state === 'reconnecting');
     await app.restoreLink();
-    expect((await search({ lease: shell }, query)).matches).toHaveLength(1);
+    expect(
+      (await searchProjectFiles({ lease: shell }, query)).matches,
+    ).toHaveLength(1);
   });
 });
 
 test('a missing directory is named', async () => {
-  await expect(search(await launchWithServer(), 'x')).rejects.toMatchObject({
+  await expect(
+    searchProjectFiles(await launchWithServer(), 'x'),
+  ).rejects.toMatchObject({
     code: 'projectDirectoryUnavailable',
     params: { path: '~/work' },
   });
 });
 
 test('a query of several lines is refused', async () => {
-  await expect(search({}, 'one\ntwo')).rejects.toMatchObject({
+  await expect(searchProjectFiles({}, 'one\ntwo')).rejects.toMatchObject({
     code: 'searchQueryInvalid',
   });
 });
@@ -155,7 +165,7 @@ test('a query of several lines is refused', async () => {
 test('a server with neither program says so', async () => {
   const app = await launchWithBusyBox();
   await app.server.runCommand('mkdir work && rm bin/grep');
-  await expect(search(app, 'x')).rejects.toMatchObject({
+  await expect(searchProjectFiles(app, 'x')).rejects.toMatchObject({
     params: { detail: expect.stringMatching(/grep.*not found/) },
   });
 });
@@ -170,7 +180,7 @@ test('matches stream in, and cancelling ends the server’s process', async () =
     0o755,
   );
   const controller = new AbortController();
-  const result = await search(
+  const result = await searchProjectFiles(
     app,
     'needle',
     {},

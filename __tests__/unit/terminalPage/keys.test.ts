@@ -42,7 +42,7 @@ describe('encodeKey', () => {
 });
 
 describe('interpretKeyDown', () => {
-  function interpret({ altGraph = false, ...fields }) {
+  function interpretEvent({ altGraph = false, ...fields }) {
     const action = interpretKeyDown({
       code: '',
       keyCode: 0,
@@ -64,7 +64,7 @@ describe('interpretKeyDown', () => {
     ['Cmd+C', { key: 'c', metaKey: true }, 'copy'],
     ['Ctrl+Shift+C', { key: 'C', ctrlKey: true, shiftKey: true }, 'copy'],
   ])('handles %s', (_name, event, expected) => {
-    expect(interpret(event)).toBe(expected);
+    expect(interpretEvent(event)).toBe(expected);
   });
 
   test.each([
@@ -75,6 +75,6 @@ describe('interpretKeyDown', () => {
     ['Cmd+V', { key: 'v', metaKey: true }],
     ['Ctrl+Shift+V', { key: 'V', ctrlKey: true, shiftKey: true }],
   ])('leaves %s to the field', (_name, event) => {
-    expect(interpret(event)).toBe('default');
+    expect(interpretEvent(event)).toBe('default');
   });
 });

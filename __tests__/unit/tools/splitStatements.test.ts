@@ -60,11 +60,13 @@ test('calledNames has quoted and qualified functions, and no columns', () => {
 
 test.each(['postgres', 'mysql'])('%s never splits inside a string', engine => {
   const text = fc.string({ unit: fc.constantFrom(...';\'"`\\$-/*#(\n e') });
-  const quote = (value: string) =>
+  const escapeLiteral = (value: string) =>
     value.replace(engine === 'mysql' ? /['\\]/g : /'/g, '$&$&');
   fc.assert(
     fc.property(fc.array(text), values => {
-      const statements = values.map(value => `SELECT '${quote(value)}'`);
+      const statements = values.map(
+        value => `SELECT '${escapeLiteral(value)}'`,
+      );
       expect(splitTexts(statements.join(';\n'), engine)).toEqual(statements);
     }),
     { seed: 1, numRuns: 500 },

@@ -90,7 +90,7 @@ export function followLog(
         try {
           parser.pushChunk(chunk);
         } catch (error) {
-          finish(error);
+          endFollowing(error);
         }
       },
       onStderr(chunk) {
@@ -98,26 +98,26 @@ export function followLog(
       },
       onClose({ connectionLost }) {
         if (connectionLost) {
-          finish(
+          endFollowing(
             new AppError(
               'connectionLost',
               'The connection ended while following the log',
             ),
           );
         } else {
-          finish(isCaughtUp ? null : createScriptError(stderr));
+          endFollowing(isCaughtUp ? null : createScriptError(stderr));
         }
       },
     },
   );
-  pendingChannel.catch(finish);
+  pendingChannel.catch(endFollowing);
 
   function stopFollowing(): void {
     isActive = false;
-    pendingChannel.then(channel => channel.close()).catch(finish);
+    pendingChannel.then(channel => channel.close()).catch(endFollowing);
   }
 
-  function finish(error: unknown): void {
+  function endFollowing(error: unknown): void {
     if (isActive) {
       stopFollowing();
       listener.onEnd(error);

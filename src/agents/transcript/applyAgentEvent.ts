@@ -7,7 +7,7 @@ import type { AgentEvent } from './events';
 import type { AgentTask, ChangedFile, ChatItem } from './items';
 import type { RunState, TranscriptState } from './transcriptState';
 
-export const MAX_OUTPUT_LENGTH = 8_000;
+const MAX_OUTPUT_LENGTH = 8_000;
 const MAX_REPLY_LENGTH = 200_000;
 
 type EventOfType<Type extends AgentEvent['type']> = Extract<

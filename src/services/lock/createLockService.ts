@@ -11,8 +11,6 @@ import { watchBackgroundTimeout } from './watchBackgroundTimeout';
 /** An uninstall deletes this from key-value storage, but leaves the iOS Keychain as it is. */
 const INSTALLATION_MARKER_KEY = 'paguro/installation';
 
-export type LockService = Awaited<ReturnType<typeof createLockService>>;
-
 interface Dependencies {
   platform: SecurityPlatform & Pick<Platform, 'storage' | 'lifecycle'>;
 }

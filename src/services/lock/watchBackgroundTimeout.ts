@@ -1,6 +1,6 @@
 import type { AppLifecycle } from '../../platform/device';
 
-export const BACKGROUND_TIMEOUT_MS = 60_000;
+const BACKGROUND_TIMEOUT_MS = 60_000;
 
 /**
  * Calls `onTimeout` when the app returns after the timeout. Timers do not run in the background,

@@ -34,7 +34,6 @@ export const snippetFormSchema = z.object({
 });
 
 export type Snippet = z.infer<typeof snippetSchema>;
-export type SnippetService = Awaited<ReturnType<typeof createSnippetService>>;
 
 /** By name, with the snippets for `languageName` first. */
 export function sortSnippets(

@@ -3,7 +3,7 @@ import { lexer, type MarkedToken } from 'marked';
 /** Appended text can extend the last block, and join it to the one before, as in a list. */
 const UNSETTLED_TOKEN_COUNT = 3;
 
-function tokenize(markdown: string): MarkedToken[] {
+function tokenizeMarkdown(markdown: string): MarkedToken[] {
   try {
     return lexer(markdown, { gfm: true }) as MarkedToken[];
   } catch {
@@ -28,6 +28,9 @@ export function parseBlocks(
   );
   const settledText = settledTokens.map(token => token.raw).join('');
   return markdown.startsWith(settledText)
-    ? [...settledTokens, ...tokenize(markdown.slice(settledText.length))]
-    : [...tokenize(markdown)];
+    ? [
+        ...settledTokens,
+        ...tokenizeMarkdown(markdown.slice(settledText.length)),
+      ]
+    : [...tokenizeMarkdown(markdown)];
 }
