@@ -4,7 +4,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
 import type { TerminalTab } from '../../terminal/types';
 import { useTheme } from '../../theme';
-import { useDialogs } from '../ui';
+import { InertView, useDialogs } from '../ui';
 import { ComposeBox } from './ComposeBox';
 import { FindBar } from './FindBar';
 import { KeyRow } from './KeyRow';
@@ -64,7 +64,7 @@ export function InputArea({ tab, page, mode, isVisible, onChangeMode }: Props) {
 
   return (
     <View style={[styles.area, { borderColor: colors.hairline }]}>
-      <View collapsable={false} aria-hidden={viewState.hasSelection}>
+      <InertView isInert={viewState.hasSelection}>
         {mode === 'keys' && (
           <KeyRow
             page={page}
@@ -87,7 +87,7 @@ export function InputArea({ tab, page, mode, isVisible, onChangeMode }: Props) {
           />
         )}
         {mode === 'find' && <FindBar page={page} onClose={showKeys} />}
-      </View>
+      </InertView>
       {viewState.hasSelection && (
         <SelectionBar
           postCommand={postCommand}

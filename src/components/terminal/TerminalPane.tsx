@@ -7,7 +7,7 @@ import { terminalHtml } from '../../../pages/dist/terminalHtml';
 import { useServices } from '../../hooks/useServices';
 import type { TerminalTab } from '../../terminal/types';
 import { spacing } from '../../theme';
-import { IconButton } from '../ui';
+import { IconButton, InertView } from '../ui';
 import { FirstConnectionState } from './FirstConnectionState';
 import { usePinchedFontSize } from './fontSize';
 import { InputArea, type InputMode } from './InputArea';
@@ -50,9 +50,8 @@ export const TerminalPane = memo(function TerminalPaneContent({
   }
 
   return (
-    <View
-      collapsable={false}
-      aria-hidden={!isVisible}
+    <InertView
+      isInert={!isVisible}
       style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
     >
       {hasStarted && <TabBanner tab={tab} />}
@@ -80,7 +79,7 @@ export const TerminalPane = memo(function TerminalPaneContent({
         </View>
       </GestureDetector>
       {renderAccessory(tab.id)}
-      <View collapsable={false} aria-hidden={!hasStarted}>
+      <InertView isInert={!hasStarted}>
         <InputArea
           tab={tab}
           page={page}
@@ -88,7 +87,7 @@ export const TerminalPane = memo(function TerminalPaneContent({
           isVisible={isVisible && hasStarted}
           onChangeMode={mode => onChangeInputMode(tab.id, mode)}
         />
-      </View>
+      </InertView>
       {!hasStarted && (
         <FirstConnectionState
           tab={tab}
@@ -105,7 +104,7 @@ export const TerminalPane = memo(function TerminalPaneContent({
           onClose={page.closePrompt}
         />
       )}
-    </View>
+    </InertView>
   );
 });
 
