@@ -49,6 +49,9 @@ export function SshKeysScreen({ onBack, onImportKey }: Props) {
     const key = await promptText({
       title: t('keys.generate'),
       label: t('common.name'),
+      initialValue: t('hosts.editor.generatedKeyLabel', {
+        number: sshKeys.length + 1,
+      }),
       confirmLabel: t('keys.generateConfirm'),
       onSubmit: keys.generateKey,
     });
