@@ -7,7 +7,10 @@ function extractPlaceholders(node) {
     return [...new Set(node.match(/{{.*?}}/g))].sort();
   }
   return Object.fromEntries(
-    Object.entries(node).map(([key, child]) => [key, extractPlaceholders(child)]),
+    Object.entries(node).map(([key, child]) => [
+      key,
+      extractPlaceholders(child),
+    ]),
   );
 }
 
