@@ -51,7 +51,7 @@ export function RootNavigator() {
       <View style={[styles.row, { backgroundColor: colors.page }]}>
         {hasSidebar && <Sidebar selection={homeParams} />}
         <SafeAreaInsetsContext value={contentInsets}>
-          <View style={styles.content}>
+          <View style={[styles.content, hasSidebar && styles.besideSidebar]}>
             <RootStack />
             <TerminalLayer isVisible={topRoute.name === 'Terminal'} />
           </View>
@@ -64,4 +64,6 @@ export function RootNavigator() {
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   content: { flex: 1, overflow: 'hidden' },
+  // A narrowed window is laid out before the sidebar is removed, which would resize terminals to a few columns.
+  besideSidebar: { minWidth: 300 },
 });
