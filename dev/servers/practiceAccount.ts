@@ -68,6 +68,8 @@ export async function createPracticeAccount(options: AccountOptions = {}) {
     LANG: 'C.UTF-8',
     PATH: [...pathDirectories.map(resolvePath), SYSTEM_PATH].join(':'),
     TMUX_TMPDIR: directory,
+    // Otherwise fish uses /tmp/fish.USERNAME, which another uid may own.
+    XDG_RUNTIME_DIR: directory,
     ...options.environment,
   };
 
