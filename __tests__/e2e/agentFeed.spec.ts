@@ -148,3 +148,15 @@ test('a 5 MB output is shown clipped', async ({
 
   await chat.waitForText('last line');
 });
+
+test('after a large catch-up, the feed shows its end and pages back', async ({
+  startedChat: { host, chat },
+}) => {
+  host.appendToLog(buildTurns(120));
+  await expect(chat.feed.getByText('Answer 120.')).toBeInViewport();
+
+  await scrollUpUntilVisible(
+    chat.feed,
+    chat.feed.getByText(/Answer 9[0-3]\./).first(),
+  );
+});

@@ -10,6 +10,7 @@ import { useChatState, useChatView } from '../ChatViewContext';
 import { createRowBuilder, type FeedRow } from './createRowBuilder';
 import { FeedRowView } from './FeedRowView';
 import { PauseAutoScrollContext, useAutoScroll } from './useAutoScroll';
+import { useListedItems } from './useListedItems';
 
 const getRowKey = (row: FeedRow) => row.id;
 const getRowType = (row: FeedRow) =>
@@ -21,18 +22,19 @@ export function ChatFeed() {
   const { colors } = useTheme();
   const { chat } = useChatView();
   const { showError } = useDialogs();
-  const items = useChatState(state => state.items);
+  const { listRef, isFollowing, resumeFollowing, ...autoScroll } =
+    useAutoScroll();
+  const { items, hasEarlierItems, loadEarlierItems } =
+    useListedItems(isFollowing);
   const queuedInstructions = useChatState(state => state.queuedInstructions);
-  const hasEarlierItems = useChatState(state => state.hasEarlierItems);
   const [buildRows] = useState(createRowBuilder);
   const rows = useMemo(
     () => buildRows(items, queuedInstructions),
     [buildRows, items, queuedInstructions],
   );
-  const { listRef, isFollowing, resumeFollowing, ...autoScroll } =
-    useAutoScroll();
+
   const earlierLoad = useMutation({
-    mutationFn: () => chat.loadEarlierItems(),
+    mutationFn: loadEarlierItems,
     onError: showError,
   });
 

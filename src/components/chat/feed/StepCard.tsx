@@ -90,6 +90,8 @@ export function StepCard({
   const Chevron = isExpanded ? ChevronDown : ChevronRight;
   const verb = t(`chat.actions.${action.kind}`);
   const summary = summarizeAction(action);
+  // The output of a successful edit is addressed to the model.
+  const hasOutput = output !== '' && !(status === 'completed' && action.diff);
   return (
     <FeedCard>
       <Touchable
@@ -117,7 +119,7 @@ export function StepCard({
       {isExpanded && (
         <View style={[styles.details, { borderColor: colors.hairline }]}>
           <ActionDetails id={id} action={action} />
-          {!!output && (
+          {hasOutput && (
             <TextExcerpt id={`${id}/output`} content={output.trimEnd()}>
               {text => (
                 <AppText
