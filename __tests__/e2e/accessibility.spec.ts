@@ -6,7 +6,11 @@ import { test } from '../support/agentFixtures';
 import { RUN_TIMEOUT } from '../support/chatScreen';
 import { expect } from '../support/fixtures';
 import { getButton, getRadio } from '../support/locators';
-import { ACCOUNT_PASSWORD, generateEmail } from '../support/syncAccount';
+import {
+  ACCOUNT_PASSWORD,
+  generateEmail,
+  PASSPHRASE,
+} from '../support/syncAccount';
 import { getTerminalScreen } from '../support/terminalScreen';
 
 test.describe.configure({ timeout: 600_000 });
@@ -94,6 +98,10 @@ test('sync', async ({ openApp, stopAfterTest }) => {
   await screen.fillField('sync.password', ACCOUNT_PASSWORD);
   await screen.tapButton('sync.createAccount');
   await screen.auditState('sync passphrase', 'sync.confirmPassphrase');
+  await screen.fillField('sync.passphrase', PASSPHRASE);
+  await screen.fillField('sync.confirmPassphrase', PASSPHRASE);
+  await screen.tapButton('sync.passphraseModes.create.submit');
+  await screen.auditState('synced', 'sync.phases.synced');
 });
 
 test('login prompts and terminal', async ({ page, openApp, sshServer }) => {

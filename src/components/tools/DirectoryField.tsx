@@ -1,6 +1,8 @@
 import Folder from 'lucide-react-native/icons/folder';
 import FolderSearch from 'lucide-react-native/icons/folder-search';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { ProjectDirectory } from '../../hooks/useProjectDirectory';
 import { DirectoryPicker } from '../files/DirectoryPicker';
 import { IconButton, InputBox, useDialogs } from '../ui';
@@ -29,12 +31,17 @@ export function DirectoryField({ directory }: { directory: ProjectDirectory }) {
   return (
     <InputBox
       monospace
+      // A long path wraps, because its end is what identifies the project.
+      multiline
+      blurOnSubmit
+      style={styles.input}
       icon={Folder}
       label={t('search.folder')}
       placeholder={t('search.folder')}
       enterKeyHint="done"
       value={directory.text}
       onChangeText={directory.setText}
+      onSubmitEditing={Keyboard.dismiss}
       onBlur={directory.submitText}
       actions={
         <IconButton
@@ -48,3 +55,7 @@ export function DirectoryField({ directory }: { directory: ProjectDirectory }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: { minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.md },
+});
