@@ -12,7 +12,7 @@ test('one-time code and paste confirmation', async ({
   openApp,
   startServer,
 }) => {
-  const server = await startServer({ authentication: 'passwordAndCode' });
+  const server = await startServer({ authentication: 'passwordAndCode', shell: 'dash' });
   const screen = await startAudit(openApp, { hosts: [{ server }] });
   await screen.tapButton('sessions.kinds.terminal');
   await screen.auditState('one-time code', 'connections.challenge.title');
