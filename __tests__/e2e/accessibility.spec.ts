@@ -211,11 +211,11 @@ test('panel, search and Git', async ({
   const { tapButton, fillField, goBack, openTool, auditState } = screen;
   await openTool('git');
   await auditState('no repository', 'git.notRepositoryTitle');
-  await tapButton('git.chooseFolder');
+  await tapButton('git.chooseDirectory');
   await getButton(page, 'project').tap();
   await getButton(page, 'src').waitFor();
   await auditState('directory picker');
-  await tapButton('files.useFolder');
+  await tapButton('files.useDirectory');
   await auditState('Git', 'git.stageAll');
   await getButton(page, 'README.md').tap();
   await screen.waitForText('Tide tables');

@@ -4,7 +4,7 @@ import { expect } from '../support/fixtures';
 import { getButton } from '../support/locators';
 import { getTerminalScreen } from '../support/terminalScreen';
 
-test('a reopened chat resumes its own session in its own folder', async ({
+test('a reopened chat resumes its own session in its own directory', async ({
   page,
   model,
   openAgentChat,
@@ -81,7 +81,7 @@ test('Continue in terminal resumes the session in the CLI', async ({
   await app.captureScreen('continue-in-terminal');
 });
 
-test('Git opens in the folder of the chat, with the changes of the agent', async ({
+test('Git opens in the directory of the chat, with the changes of the agent', async ({
   page,
   openAgentChat,
 }) => {

@@ -36,7 +36,7 @@ test('acceptance check 7: agent memory', async ({ page, openAgentChat }) => {
   expect(await wasOtherAgentSeen()).toBe(false);
 });
 
-test('after a restart with no network, the agent, mode, folder, messages and draft are there', async ({
+test('after a restart with no network, the agent, mode, directory, messages and draft are there', async ({
   page,
   openAgentChat,
 }) => {

@@ -81,7 +81,7 @@ test('a commit cut short keeps its message and its warning across a restart', as
   await expect(getTextbox(page, 'Commit message')).toHaveValue('In a tunnel');
 });
 
-test('a folder that is no repository says so', async ({ page }) => {
+test('a directory that is no repository says so', async ({ page }) => {
   await getTextbox(page, 'Folder').fill('~');
   await page.keyboard.press('Enter');
   await expect(page.getByText('No Git repository here')).toBeVisible();

@@ -85,10 +85,10 @@ for (const { device, language } of SETUPS) {
       await goBack(2);
       await tapButton('sessions.kinds.agent');
       await screen.chooseAgent('Claude Code');
-      await tapButton('chat.empty.chooseFolder');
+      await tapButton('chat.empty.chooseDirectory');
       await getButton(page, 'project').tap();
       await getButton(page, 'src').waitFor();
-      await tapButton('files.useFolder');
+      await tapButton('files.useDirectory');
       await screen.sendInstruction('Fix src/server.js');
       proxy.resetConnections();
       await waitForText('I changed one line of');

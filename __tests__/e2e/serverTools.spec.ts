@@ -55,7 +55,10 @@ test.describe('project search', () => {
     ).toBeVisible();
   });
 
-  test('a chosen folder is remembered for Git', async ({ page, sshServer }) => {
+  test('a chosen directory is remembered for Git', async ({
+    page,
+    sshServer,
+  }) => {
     await getButton(page, 'Browse folders').tap();
     await getButton(page, 'project').tap();
     await expect(getButton(page, 'src')).toBeVisible();

@@ -73,7 +73,7 @@ export function createAppearanceExtension(
   return [
     theme,
     syntaxHighlighting(createHighlightStyle(appearance)),
-    EditorView.contentAttributes.of({ 'aria-label': label }),
+    EditorView.contentAttributes.of({ 'aria-label': label, tabindex: '0' }),
     shouldWrapLines ? EditorView.lineWrapping : [],
   ];
 }

@@ -70,7 +70,7 @@ function HostFiles({
       title: t('files.title'),
       options: [
         {
-          label: t('files.goToFolder'),
+          label: t('files.goToDirectory'),
           icon: TextCursorInput,
           value: promptForPath,
         },

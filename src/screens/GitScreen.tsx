@@ -68,7 +68,7 @@ export function GitScreen({
           icon={FolderGit}
           title={t('git.notRepositoryTitle')}
           message={t('errors.gitNotRepository')}
-          action={{ label: t('git.chooseFolder'), onPress: pickDirectory }}
+          action={{ label: t('git.chooseDirectory'), onPress: pickDirectory }}
         />
       );
     }

@@ -116,11 +116,11 @@ test('where the sandbox cannot start, the cause is shown and nothing runs', asyn
     signedIn: ['agentB'],
   });
   await server.installAgent('agentB', 'unrestricted');
-  // The limit applies only inside the new user namespace.
+  // The limit applies only inside the new user namespace. The uid is kept, because Codex has a directory per uid in /tmp.
   server.writeFile(
     '.local/bin/codex',
     `#!/bin/sh
-exec unshare -Ur sh -c 'echo 0 >/proc/sys/user/max_user_namespaces && exec ~/unrestricted/codex "$@"' sh "$@"`,
+exec unshare --map-current-user --keep-caps sh -c 'echo 0 >/proc/sys/user/max_user_namespaces && exec setpriv --inh-caps=-all ~/unrestricted/codex "$@"' sh "$@"`,
     0o755,
   );
   const device = await fixture.openChat('agentB', server);

@@ -66,7 +66,7 @@ export function ChatView({ record, isFocused, callbacks }: Props) {
     await agents.setProjectPath(hostId, path);
     await projects.saveDirectory(hostId, path);
     if (agents.store.getState().hosts.get(hostId)?.currentChat?.id !== id) {
-      showToast(t('chat.newChatInFolder', { folder: getBaseName(path) }));
+      showToast(t('chat.newChatInDirectory', { directory: getBaseName(path) }));
     }
   }
 
@@ -106,7 +106,7 @@ export function ChatView({ record, isFocused, callbacks }: Props) {
         <DirectoryPicker
           hostId={hostId}
           initialPath={projectPath}
-          title={t('chat.projectFolder')}
+          title={t('chat.projectDirectory')}
           onSelect={path => selectDirectory(path).catch(showError)}
           onDismiss={() => setIsPickerOpen(false)}
         />

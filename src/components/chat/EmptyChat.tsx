@@ -45,14 +45,14 @@ export function EmptyChat({
   return directoryName ? (
     <EmptyState
       {...heading}
-      message={t('chat.empty.inProject', { folder: directoryName })}
+      message={t('chat.empty.inProject', { directory: directoryName })}
     />
   ) : (
     <EmptyState
       {...heading}
       message={t('chat.empty.inHome')}
       action={{
-        label: t('chat.empty.chooseFolder'),
+        label: t('chat.empty.chooseDirectory'),
         onPress: onChooseDirectory,
       }}
     />

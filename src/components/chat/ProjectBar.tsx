@@ -97,8 +97,8 @@ export function ProjectBar({
   return (
     <View style={[styles.bar, { borderColor: colors.hairline }]}>
       <SelectorPill
-        label={t('chat.projectFolder')}
-        value={directoryName ?? t('chat.homeFolder')}
+        label={t('chat.projectDirectory')}
+        value={directoryName ?? t('chat.homeDirectory')}
         icon={Folder}
         style={styles.shrinking}
         onPress={onChooseDirectory}

@@ -28,6 +28,7 @@ export function DiffRow({
   const { t } = useTranslation();
   const { code } = useTheme();
   const { marker, background } = LINE_STYLES[line.kind];
+  const isAnnotation = line.kind === 'hunk' || line.kind === 'noNewline';
   const lineNumber = String(line.lineNumber ?? '').padStart(
     digitCount,
     NO_BREAK_SPACE,
@@ -47,7 +48,7 @@ export function DiffRow({
       <AppText
         monospace
         variant="footnote"
-        color={line.lineNumber === undefined ? 'secondary' : 'text'}
+        color={isAnnotation ? 'secondary' : 'text'}
         style={styles.text}
       >
         {line.kind === 'noNewline' ? t('files.noFinalNewline') : text}

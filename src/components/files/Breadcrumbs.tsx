@@ -35,7 +35,7 @@ export function Breadcrumbs({ path, onOpenPath }: Props) {
           <Fragment key={index}>
             {index > 0 && <ChevronRight size={14} color={colors.secondary} />}
             <Touchable
-              aria-label={index === 0 ? t('files.rootFolder') : name}
+              aria-label={index === 0 ? t('files.rootDirectory') : name}
               onPress={() => onOpenPath(joinPath(...names.slice(0, index + 1)))}
               style={styles.segment}
             >

@@ -54,11 +54,11 @@ export function DirectoryPicker({
   return (
     <Sheet
       edgeToEdge
-      title={title ?? t('files.chooseFolder')}
+      title={title ?? t('files.chooseDirectory')}
       onDismiss={onDismiss}
       footer={
         <SheetButtons
-          confirmLabel={t('files.useFolder')}
+          confirmLabel={t('files.useDirectory')}
           isConfirmDisabled={!entries}
           onConfirm={() => path && onSelect(path)}
           onCancel={onDismiss}
@@ -71,7 +71,7 @@ export function DirectoryPicker({
         </View>
         <IconButton
           icon={TextCursorInput}
-          label={t('files.goToFolder')}
+          label={t('files.goToDirectory')}
           onPress={promptForPath}
         />
       </View>
@@ -81,7 +81,7 @@ export function DirectoryPicker({
           onOpen={entry => path && openPath(joinPath(path, entry.name))}
           emptyState={
             <AppText color="secondary" style={styles.emptyText}>
-              {t('files.noSubfolders')}
+              {t('files.noSubdirectories')}
             </AppText>
           }
         />

@@ -68,9 +68,9 @@ export function useAddMenu(hostId: string, { path = '/', entries }: Directory) {
           value: () => promptForEntry(t('files.newFile'), 'file'),
         },
         {
-          label: t('files.newFolder'),
+          label: t('files.newDirectory'),
           icon: FolderPlus,
-          value: () => promptForEntry(t('files.newFolder'), 'directory'),
+          value: () => promptForEntry(t('files.newDirectory'), 'directory'),
         },
         { label: t('files.upload'), icon: Upload, value: pickUploads },
       ],

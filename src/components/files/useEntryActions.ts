@@ -14,7 +14,7 @@ function getDeleteMessageKey({ type, isLink }: DirectoryEntry) {
     return 'files.deleteLinkMessage';
   }
   return type === 'directory'
-    ? 'files.deleteFolderMessage'
+    ? 'files.deleteDirectoryMessage'
     : 'files.deleteFileMessage';
 }
 

@@ -17,7 +17,7 @@ export function usePathPrompt(
 
   return () =>
     promptText({
-      title: t('files.goToFolder'),
+      title: t('files.goToDirectory'),
       label: t('files.path'),
       placeholder: '/var/www',
       confirmLabel: t('files.go'),

@@ -36,8 +36,8 @@ export function DirectoryField({ directory }: { directory: ProjectDirectory }) {
       blurOnSubmit
       style={styles.input}
       icon={Folder}
-      label={t('search.folder')}
-      placeholder={t('search.folder')}
+      label={t('search.directory')}
+      placeholder={t('search.directory')}
       enterKeyHint="done"
       value={directory.text}
       onChangeText={directory.setText}

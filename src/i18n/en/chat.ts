@@ -7,9 +7,9 @@ export const chat = {
   newChat: 'New chat',
   options: 'Chat options',
   continueInTerminal: 'Continue in terminal',
-  projectFolder: 'Project folder',
-  homeFolder: 'Home folder',
-  newChatInFolder: 'New chat in {{folder}}. The last one is in History.',
+  projectDirectory: 'Project folder',
+  homeDirectory: 'Home folder',
+  newChatInDirectory: 'New chat in {{directory}}. The last one is in History.',
   chooseMode: 'Choose mode',
   modeApplies: 'The mode applies from your next message on.',
   modes: { projectWrite: 'Project write', readOnly: 'Read-only' },
@@ -21,10 +21,10 @@ export const chat = {
   empty: {
     title: 'What should {{name}} do?',
     inProject:
-      'It works in “{{folder}}”, and goes on if you lose your connection.',
+      'It works in “{{directory}}”, and goes on if you lose your connection.',
     inHome:
       'It would work in your whole home folder. Choose a project to keep it to that.',
-    chooseFolder: 'Choose project folder',
+    chooseDirectory: 'Choose project folder',
   },
   otherChat: {
     needsInput: '{{name}} needs you in another chat.',

@@ -2,7 +2,7 @@ export const git = {
   refresh: 'Refresh',
   statusFailed: 'Could not read the repository',
   notRepositoryTitle: 'No Git repository here',
-  chooseFolder: 'Choose a folder',
+  chooseDirectory: 'Choose a folder',
   detached: 'Detached HEAD',
   detachedHint: 'Switch to a branch in the terminal to pull or push.',
   noCommits: 'No commits yet',

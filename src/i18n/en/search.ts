@@ -1,5 +1,5 @@
 export const search = {
-  folder: 'Folder',
+  directory: 'Folder',
   browse: 'Browse folders',
   query: 'Text to find',
   matchCase: 'Match case',

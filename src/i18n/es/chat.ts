@@ -9,9 +9,10 @@ export const chat: typeof en.chat = {
   newChat: 'Nuevo chat',
   options: 'Opciones del chat',
   continueInTerminal: 'Continuar en la terminal',
-  projectFolder: 'Carpeta del proyecto',
-  homeFolder: 'Carpeta personal',
-  newChatInFolder: 'Nuevo chat en {{folder}}. El anterior está en Historial.',
+  projectDirectory: 'Carpeta del proyecto',
+  homeDirectory: 'Carpeta personal',
+  newChatInDirectory:
+    'Nuevo chat en {{directory}}. El anterior está en Historial.',
   chooseMode: 'Elegir modo',
   modeApplies: 'El modo se aplica a partir de tu próximo mensaje.',
   modes: { projectWrite: 'Editar proyecto', readOnly: 'Solo lectura' },
@@ -22,10 +23,10 @@ export const chat: typeof en.chat = {
   },
   empty: {
     title: '¿Qué debe hacer {{name}}?',
-    inProject: 'Trabaja en «{{folder}}» y sigue aunque pierdas la conexión.',
+    inProject: 'Trabaja en «{{directory}}» y sigue aunque pierdas la conexión.',
     inHome:
       'Trabajaría en toda tu carpeta personal. Elige un proyecto para que se limite a él.',
-    chooseFolder: 'Elegir carpeta del proyecto',
+    chooseDirectory: 'Elegir carpeta del proyecto',
   },
   otherChat: {
     needsInput: '{{name}} te necesita en otro chat.',

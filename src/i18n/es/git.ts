@@ -4,7 +4,7 @@ export const git: typeof en.git = {
   refresh: 'Actualizar',
   statusFailed: 'No se pudo leer el repositorio',
   notRepositoryTitle: 'Aquí no hay un repositorio Git',
-  chooseFolder: 'Elegir una carpeta',
+  chooseDirectory: 'Elegir una carpeta',
   detached: 'HEAD desacoplado',
   detachedHint: 'Cambia a una rama en la terminal para traer o enviar cambios.',
   noCommits: 'Aún no hay commits',

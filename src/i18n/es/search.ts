@@ -1,7 +1,7 @@
 import type * as en from '../en/search';
 
 export const search: typeof en.search = {
-  folder: 'Carpeta',
+  directory: 'Carpeta',
   browse: 'Explorar carpetas',
   query: 'Texto a buscar',
   matchCase: 'Mayúsculas',
