@@ -28,6 +28,11 @@
       textarea {
         field-sizing: content;
       }
+      /* A covered screen keeps its layout on a phone. Without one, a list would mount every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -1,3 +1,4 @@
+import './installNativeBase64';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createServices, type Services } from '../../src/createServices';

@@ -47,7 +47,7 @@ export function createFinder(terminal: Terminal) {
       selectMatch(direction);
     } else {
       currentQuery = query;
-      debounceTimer = setTimeout(
+      debounceTimer = window.setTimeout(
         () => selectMatch(direction),
         QUERY_DEBOUNCE_MS,
       );

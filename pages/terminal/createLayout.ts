@@ -23,7 +23,7 @@ export function createLayout(terminal: Terminal, container: HTMLElement) {
 
   new ResizeObserver(() => {
     clearTimeout(resizeTimer);
-    resizeTimer = setTimeout(fitGrid, RESIZE_DEBOUNCE_MS);
+    resizeTimer = window.setTimeout(fitGrid, RESIZE_DEBOUNCE_MS);
   }).observe(container);
 
   terminal.onResize(({ cols, rows }) => {

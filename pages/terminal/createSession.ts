@@ -1,3 +1,4 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import type { Terminal } from '@xterm/xterm';
 import type { SessionCommand } from '../../src/terminal/pageProtocol';
 import { createTaskQueue } from '../../src/utils/createTaskQueue';
@@ -7,6 +8,9 @@ import { postEvent } from './pageEvents';
 import type { LocalEcho } from './prediction/createLocalEcho';
 
 export type Session = ReturnType<typeof createSession>;
+
+/** More than a full-screen program writes for one redraw. */
+const FLOOD_BYTES = 48 * 1024;
 
 /** RIS leaves a hidden cursor hidden in xterm.js. */
 const FULL_RESET = '\x1bc\x1b[?25h';
@@ -19,21 +23,13 @@ const QUERIES_ANSWERED_BY_TMUX = [
   { prefix: '>', final: 'q' },
 ];
 
-function decodeBase64(base64: string): Uint8Array {
-  const binary = atob(base64);
-  const bytes = new Uint8Array(binary.length);
-  for (let index = 0; index < binary.length; index += 1) {
-    bytes[index] = binary.charCodeAt(index);
-  }
-  return bytes;
-}
-
 /** The page's end of the byte stream to and from the server. */
 export function createSession(terminal: Terminal, localEcho: LocalEcho) {
   const enqueueTask = createTaskQueue();
   const serializeSnapshot = createSnapshotSerializer(terminal);
   /** One entry per unparsed batch. The first belongs to the batch being parsed. */
   const replayFlags: boolean[] = [];
+  let unparsedByteCount = 0;
   let isConnected = false;
   let isTmux = false;
   let isSendingKey = false;
@@ -44,8 +40,10 @@ export function createSession(terminal: Terminal, localEcho: LocalEcho) {
 
   function writeOutput(bytes: Uint8Array, isReplay: boolean): void {
     replayFlags.push(isReplay);
+    unparsedByteCount += bytes.length;
     terminal.write(bytes, () => {
       replayFlags.shift();
+      unparsedByteCount -= bytes.length;
       postEvent({ type: 'acknowledge', byteCount: bytes.length });
       localEcho.handleOutput();
     });
@@ -53,7 +51,7 @@ export function createSession(terminal: Terminal, localEcho: LocalEcho) {
 
   async function applyCommand(command: SessionCommand): Promise<void> {
     if (command.type === 'output') {
-      writeOutput(decodeBase64(command.base64), command.isReplay ?? false);
+      writeOutput(fromBase64(command.base64), command.isReplay ?? false);
       return;
     }
     if (replayFlags.length > 0) {
@@ -92,6 +90,8 @@ export function createSession(terminal: Terminal, localEcho: LocalEcho) {
   }
 
   return {
+    isFlooded: () => unparsedByteCount > FLOOD_BYTES,
+
     handleCommand(command: SessionCommand): void {
       void enqueueTask(() => applyCommand(command));
     },

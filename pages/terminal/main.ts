@@ -15,6 +15,7 @@ import { createLinks } from './createLinks';
 import { createSession } from './createSession';
 import { attachInputField } from './input/attachInputField';
 import { createKeyboard } from './input/createKeyboard';
+import { limitFrameRate } from './limitFrameRate';
 import { postEvent } from './pageEvents';
 import { createLocalEcho } from './prediction/createLocalEcho';
 import { attachGestures } from './touch/attachGestures';
@@ -25,8 +26,6 @@ const terminal = new Terminal({
   // Unicode 11 widths and search decorations are proposed API.
   allowProposedApi: true,
   scrollback: SCROLLBACK_LINE_COUNT,
-  // Also the scrollbar's width, whose default of 14 would cost a phone a column.
-  overviewRuler: { width: 5 },
 });
 terminal.loadAddon(new Unicode11Addon());
 terminal.unicode.activeVersion = '11';
@@ -110,5 +109,6 @@ attachGestures({
   onTap: handleTap,
   onLongPress: finder.endSearch,
 });
+limitFrameRate(session.isFlooded);
 listenToApp(handleCommand);
 postEvent({ type: 'loaded' });

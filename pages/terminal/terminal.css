@@ -10,9 +10,10 @@ body {
   -webkit-touch-callout: none;
 }
 
+/* Only 5 of the scrollbar's 14 px are on screen. Narrowing it through `overviewRuler` would force a layout per line of output. */
 .terminal-container {
   position: fixed;
-  inset: 4px 0 2px 5px;
+  inset: 4px -9px 2px 5px;
   clip-path: inset(0 0 0 -5px);
 }
 

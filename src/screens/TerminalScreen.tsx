@@ -1,5 +1,6 @@
 import {
   useCallback,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useState,
@@ -37,6 +38,8 @@ export function TerminalScreen({
 }: Props) {
   const { terminal, platform } = useServices();
   const { tabs, activeTabId } = useStore(terminal.store);
+  // A new pane mounts after its shell has been requested, so rendering overlaps the round trips.
+  const mountedTabs = useDeferredValue(tabs);
   const [inputModes, setInputModes] = useState<Record<string, InputMode>>({});
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
@@ -84,7 +87,11 @@ export function TerminalScreen({
     >
       <View style={styles.panes}>
         {tabs
-          .filter(tab => tab.status.state !== 'detached')
+          .filter(
+            tab =>
+              tab.status.state !== 'detached' &&
+              mountedTabs.some(({ id }) => id === tab.id),
+          )
           .map(tab => (
             <TerminalPane
               key={tab.id}

@@ -18,7 +18,7 @@ export function createLocalEcho(terminal: Terminal, grid: Grid) {
     clearTimeout(expiryTimer);
     const expiryTime = predictor.getExpiryTime();
     if (expiryTime !== null) {
-      expiryTimer = setTimeout(
+      expiryTimer = window.setTimeout(
         suspendPrediction,
         expiryTime - performance.now(),
       );

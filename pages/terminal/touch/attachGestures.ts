@@ -64,7 +64,7 @@ export function attachGestures({
     } else if (wasScrolling) {
       newGesture.kind = 'scroll';
     } else {
-      longPressTimer = setTimeout(() => {
+      longPressTimer = window.setTimeout(() => {
         newGesture.kind = 'select';
         onLongPress();
         selection.startWordDrag(origin);

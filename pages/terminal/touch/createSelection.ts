@@ -108,7 +108,10 @@ export function createSelection(
 
   function startDrag(anchor: CellRange, shift: Point): void {
     endDrag();
-    const autoScrollTimer = setInterval(scrollAtEdge, AUTO_SCROLL_INTERVAL_MS);
+    const autoScrollTimer = window.setInterval(
+      scrollAtEdge,
+      AUTO_SCROLL_INTERVAL_MS,
+    );
     drag = { anchor, shift, target: null, autoScrollTimer };
   }
 

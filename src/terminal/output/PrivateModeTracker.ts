@@ -1,4 +1,5 @@
 const ESCAPE = 0x1b;
+const QUESTION_MARK = 0x3f;
 const PARTIAL_SEQUENCE = /^\x1b(\[(\?[\d;]{0,64})?)?$/;
 const COMPLETE_SEQUENCE = /^\x1b\[\?([\d;]+)([hl])$/;
 
@@ -7,20 +8,32 @@ const TRACKED_MODES = new Set([
   1, 7, 25, 47, 1000, 1002, 1003, 1004, 1006, 1047, 1049, 2004,
 ]);
 
+/** The next ESC that can start `ESC [ ?`, or -1. Color sequences are far more common, and are skipped. */
+function findCandidateIndex(chunk: Uint8Array, fromIndex: number): number {
+  let index = chunk.indexOf(ESCAPE, fromIndex);
+  while (
+    index !== -1 &&
+    (chunk[index + 2] ?? QUESTION_MARK) !== QUESTION_MARK
+  ) {
+    index = chunk.indexOf(ESCAPE, index + 1);
+  }
+  return index;
+}
+
 /** Follows DECSET and DECRST in discarded output, so that the output after it keeps its meaning. */
 export class PrivateModeTracker {
   private readonly finalCharacterByMode = new Map<number, string>();
   private sequence = '';
 
   scanChunk(chunk: Uint8Array): void {
-    let index = this.sequence ? 0 : chunk.indexOf(ESCAPE);
+    let index = this.sequence ? 0 : findCandidateIndex(chunk, 0);
     while (index !== -1 && index < chunk.length) {
       const byte = chunk[index++] ?? 0;
       this.sequence =
         (byte === ESCAPE ? '' : this.sequence) + String.fromCharCode(byte);
       if (!PARTIAL_SEQUENCE.test(this.sequence)) {
         this.recordSequence();
-        index = chunk.indexOf(ESCAPE, index);
+        index = findCandidateIndex(chunk, index);
       }
     }
   }

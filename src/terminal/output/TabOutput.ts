@@ -4,7 +4,7 @@ import type { TerminalPage } from '../types';
 import { MAX_BATCH_BYTES, ReplayBuffer } from './ReplayBuffer';
 
 /** Keeps the page busy while acknowledgements cross the bridge. Further chunks are coalesced. */
-const MAX_BATCHES_IN_FLIGHT = 4;
+const MAX_BATCHES_IN_FLIGHT = 12;
 const HIGH_WATER_MARK_BYTES = 512 * 1024;
 const LOW_WATER_MARK_BYTES = 256 * 1024;
 /** A page that acknowledges nothing for this long is throttled or dead, and must not block the job. */
