@@ -12,7 +12,10 @@ test('one-time code and paste confirmation', async ({
   openApp,
   startServer,
 }) => {
-  const server = await startServer({ authentication: 'passwordAndCode', shell: 'dash' });
+  const server = await startServer({
+    authentication: 'passwordAndCode',
+    shell: 'dash',
+  });
   const screen = await startAudit(openApp, { hosts: [{ server }] });
   await screen.tapButton('sessions.kinds.terminal');
   await screen.auditState('one-time code', 'connections.challenge.title');

@@ -65,13 +65,11 @@ const claudeEvent = fc.oneof(
     type: 'control_response',
     response: { request_id: value, response: { behavior: 'allow' } },
   })),
-  fc
-    .boolean()
-    .map(isError => ({
-      subtype: 'success',
-      is_error: isError,
-      type: 'result',
-    })),
+  fc.boolean().map(isError => ({
+    subtype: 'success',
+    is_error: isError,
+    type: 'result',
+  })),
 );
 
 const codexEvent = fc.oneof(
