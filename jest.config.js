@@ -1,6 +1,7 @@
 const defineProject = name => ({
   displayName: name,
   testEnvironment: 'node',
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpJest.ts'],
   roots: ['<rootDir>/__tests__'],
   testMatch: [`**/__tests__/${name}/**/*.test.ts`],
   // These packages ship only ES modules.

@@ -162,8 +162,10 @@ test('an edit on a slow clock replaces the revision that it was made from', asyn
 test('switching agent does not undo a host edit on another device', async () => {
   phone.setOnline(false);
   await tablet.renameHost(hostId, 'renamed');
+  await tablet.waitUntilSynced();
   await phone.services.agents.selectAgent(hostId, 'agentB');
   phone.setOnline(true);
+  await phone.waitUntilSynced();
   await waitUntil(
     () =>
       tablet.services.agents.store.getState().hosts.get(hostId)
