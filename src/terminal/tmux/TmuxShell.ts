@@ -36,6 +36,9 @@ import {
 
 /** A ForceCommand never starts tmux. Longer than keepalives take to notice a dead link. */
 const ATTACH_TIMEOUT_MS = 20_000;
+/** Less output than this fits in the SSH window, so tmux never falls behind. */
+const FLUSH_THRESHOLD_BYTES = 64 * 1024;
+const FLUSH_DELAY_MS = 500;
 
 interface Options extends AttachOptions {
   lease: ConnectionLease;
@@ -59,6 +62,8 @@ export class TmuxShell implements Shell {
   private listener: ShellListener | null;
   private size: TerminalSize;
   private isResuming = false;
+  private flushTimer: ReturnType<typeof setTimeout> | undefined;
+  private bytesSinceFlush = 0;
   private isAttached = false;
   private isStarted = false;
   /** Not `null` while a capture is pending. */
@@ -83,10 +88,7 @@ export class TmuxShell implements Shell {
         return lease.startCommand(command, channelListener);
       },
       {
-        onStdout: chunk =>
-          this.parser
-            .parseChunk(chunk)
-            .forEach(event => this.handleEvent(event)),
+        onStdout: chunk => this.handleChunk(chunk),
         onEnd: end =>
           this.reportEnd(
             end.reason === 'exited' ? this.classifyExit(end.exitCode) : end,
@@ -127,6 +129,7 @@ export class TmuxShell implements Shell {
 
   async close(): Promise<void> {
     this.listener = null;
+    clearTimeout(this.flushTimer);
     this.channel.setPaused(false);
     await this.attachSettled.promise;
     await this.channel.close();
@@ -137,6 +140,24 @@ export class TmuxShell implements Shell {
     if (this.isAttached && command) {
       this.channel.writeBytes(encodeUtf8(`${command}\n`));
     }
+  }
+
+  private handleChunk(chunk: Uint8Array): void {
+    this.parser.parseChunk(chunk).forEach(event => this.handleEvent(event));
+    this.bytesSinceFlush += chunk.length;
+    if (this.listener && this.bytesSinceFlush > FLUSH_THRESHOLD_BYTES) {
+      clearTimeout(this.flushTimer);
+      this.flushTimer = setTimeout(
+        () => this.flushNotifications(),
+        FLUSH_DELAY_MS,
+      );
+    }
+  }
+
+  /** After discarding a flood, tmux can hold back `%pause` until it next replies to a command. */
+  private flushNotifications(): void {
+    this.bytesSinceFlush = 0;
+    this.sendCommand('has-session');
   }
 
   private handleEvent(event: ControlModeEvent): void {
