@@ -52,8 +52,10 @@ export class SyncDevice {
   }
 
   async waitForPhase(phase: string): Promise<void> {
-    await waitUntil(() => this.getState().phase === phase, {
-      description: `phase "${phase}"`,
+    await waitUntil(() => this.getState().phase === phase).catch(() => {
+      throw new Error(
+        `Expected phase "${phase}" in ${JSON.stringify(this.getState())}`,
+      );
     });
   }
 

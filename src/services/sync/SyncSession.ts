@@ -167,6 +167,8 @@ export class SyncSession {
     }
     const reconciler = await this.getReconciler();
     if (!reconciler || this.isClosed) {
+      // Otherwise `paused` would replace the request for a passphrase.
+      this.clearStallTimer();
       return;
     }
     // The pull misses an acknowledgement that arrives while it runs, so those paths wait for the next pass.
