@@ -238,11 +238,12 @@ export async function createTerminalService({
     listener: (text: string) => void,
   ): Unsubscribe {
     const decoder = new TextDecoder();
-    const unsubscribe = sessions
-      .get(tabId)
-      ?.outputEmitter.subscribe(chunk =>
-        listener(decoder.decode(chunk, { stream: true })),
-      );
+    const session = sessions.get(tabId);
+    const reportChunk = (chunk: Uint8Array) =>
+      listener(decoder.decode(chunk, { stream: true }));
+    // A command can print before the component that watches it has mounted.
+    session?.view.output.listRetainedChunks().forEach(reportChunk);
+    const unsubscribe = session?.outputEmitter.subscribe(reportChunk);
     return () => unsubscribe?.();
   }
 

@@ -169,6 +169,16 @@ describe.each([
     expect(output).toContain(url);
   });
 
+  test('a late subscriber receives earlier output', async () => {
+    const fixture = await startFixture({ keepShellRunning });
+    const tab = await fixture.openShell();
+    let output = '';
+
+    fixture.terminal.subscribeToOutput(tab.id, text => (output += text));
+
+    expect(output).toContain(PROMPT);
+  });
+
   test('a suspended page does not stall the job, and shows its end afterwards', async () => {
     const fixture = await startFixture({ keepShellRunning });
     const tab = await fixture.openShell();

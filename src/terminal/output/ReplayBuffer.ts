@@ -81,6 +81,12 @@ export class ReplayBuffer {
     this.appendEntry({ type: 'divider', startedAt });
   }
 
+  listOutputChunks(): Uint8Array[] {
+    return this.entries.flatMap(entry =>
+      entry.type === 'output' ? [entry.bytes] : [],
+    );
+  }
+
   readBatch(): Batch | null {
     const first = this.entries[this.readIndex];
     if (!first) {

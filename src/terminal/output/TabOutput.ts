@@ -65,6 +65,10 @@ export class TabOutput {
     this.flushBuffer();
   }
 
+  listRetainedChunks(): Uint8Array[] {
+    return this.buffer.listOutputChunks();
+  }
+
   writeBanner(banner: string): void {
     if (banner.trim()) {
       this.writeOutput(
