@@ -40,6 +40,38 @@ test('marks a hidden tab that has new output', async ({ page, terminal }) => {
   await expect(firstTab.getByLabel('New output')).toBeHidden();
 });
 
+test.describe('after the window is resized', () => {
+  let firstTab;
+
+  test.beforeEach(async ({ page, terminal }) => {
+    firstTab = page.getByRole('tab', { name: 'Practice', exact: true });
+    await terminal.tapButton('New tab');
+    await expect(page.getByRole('tab', { name: 'Practice 2' })).toBeVisible();
+    await terminal.waitForPrompt();
+    const rowCount = await terminal.rows.count();
+    await page.setViewportSize({ width: 600, height: 400 });
+    await expect(terminal.rows).not.toHaveCount(rowCount);
+  });
+
+  test('a hidden tab is not marked as having new output', async ({
+    terminal,
+  }) => {
+    await terminal.runCommand('echo DO""NE');
+    await terminal.waitForText('DONE');
+    await expect(firstTab.getByLabel('New output')).toBeHidden();
+  });
+
+  test('a hidden tab takes the new size when it is shown', async ({
+    terminal,
+  }) => {
+    const rowCount = await terminal.rows.count();
+    await firstTab.tap();
+    await expect(terminal.rows).toHaveCount(rowCount);
+    await terminal.runCommand('stty size');
+    await terminal.waitForText(new RegExp(`^${rowCount} \\d+$`, 'm'));
+  });
+});
+
 test('recovers from a killed WebView without answering old queries', async ({
   app,
   terminal,

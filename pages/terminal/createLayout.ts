@@ -12,11 +12,16 @@ export function createLayout(terminal: Terminal, container: HTMLElement) {
   terminal.loadAddon(fitAddon);
   const reportIsAtEnd = createFlagReporter('isAtEnd');
   let isReady = false;
+  let isPageVisible = true;
   let resizeTimer: number | undefined;
 
   function fitGrid(): void {
     // A page that is not laid out keeps its grid, so that its program is not resized to nothing.
-    if (container.clientWidth > 0 && container.clientHeight > 0) {
+    if (
+      isPageVisible &&
+      container.clientWidth > 0 &&
+      container.clientHeight > 0
+    ) {
       fitAddon.fit();
     }
   }
@@ -59,5 +64,10 @@ export function createLayout(terminal: Terminal, container: HTMLElement) {
     }
   }
 
-  return { applyAppearance };
+  function setVisible(isVisible: boolean): void {
+    isPageVisible = isVisible;
+    fitGrid();
+  }
+
+  return { applyAppearance, setVisible };
 }

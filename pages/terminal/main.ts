@@ -72,6 +72,8 @@ function handleCommand(command: PageCommand): void {
     case 'appearance':
       finder.applyAppearance(command.appearance);
       return layout.applyAppearance(command.appearance);
+    case 'setVisible':
+      return layout.setVisible(command.isVisible);
     case 'focus':
       return terminal.focus();
     case 'blur':

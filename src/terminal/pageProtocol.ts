@@ -53,6 +53,8 @@ export interface PageAppearance {
 /** Sent by the terminal's components. */
 export type ViewCommand =
   | { type: 'appearance'; appearance: PageAppearance }
+  /** A hidden page keeps its grid, because a resized program redraws, which counts as new output. */
+  | { type: 'setVisible'; isVisible: boolean }
   | { type: 'focus' }
   | { type: 'blur' }
   /** `key` is a `KeyboardEvent.key` value. */

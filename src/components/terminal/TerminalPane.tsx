@@ -40,7 +40,7 @@ export const TerminalPane = memo(function TerminalPaneContent({
   const { PageView } = useServices().platform;
   const { fontSize, pinchGesture } = usePinchedFontSize();
   const appearance = usePageAppearance(fontSize);
-  const page = useTerminalPage(tab.id, appearance);
+  const page = useTerminalPage(tab.id, appearance, isVisible);
   const backgroundColor = appearance.theme.background;
 
   const { state } = tab.status;

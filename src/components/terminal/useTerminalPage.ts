@@ -30,7 +30,11 @@ const INITIAL_VIEW_STATE: ViewState = {
 };
 
 /** Connects one tab's page to the terminal service. Output never passes through React state. */
-export function useTerminalPage(tabId: string, appearance: PageAppearance) {
+export function useTerminalPage(
+  tabId: string,
+  appearance: PageAppearance,
+  isVisible: boolean,
+) {
   const { terminal } = useServices();
   const { i18n } = useTranslation();
   const copyText = useCopyText();
@@ -56,6 +60,11 @@ export function useTerminalPage(tabId: string, appearance: PageAppearance) {
       postCommand({ type: 'appearance', appearance });
     }
   }, [appearance, postCommand]);
+  useEffect(() => {
+    if (isLoaded) {
+      postCommand({ type: 'setVisible', isVisible });
+    }
+  }, [isLoaded, isVisible, postCommand]);
 
   function formatDividerLabel(startedAt: number): string {
     const time = getFormatters(i18n.language).formatDateTime(startedAt);
