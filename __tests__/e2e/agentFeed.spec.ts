@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import type { Locator } from '@playwright/test';
 import { test as base, type AgentHost } from '../support/agentFixtures';
 import { buildCodexReply, buildCodexRun } from '../support/agentLogLines';
@@ -159,4 +160,34 @@ test('after a large catch-up, the feed shows its end and pages back', async ({
     chat.feed,
     chat.feed.getByText(/Answer 9[0-3]\./).first(),
   );
+});
+
+test('an idle chat says that it is catching up until its backlog has arrived', async ({
+  page,
+  openApp,
+  startAgentHost,
+  startProxy,
+}) => {
+  const host = await startAgentHost({ installed: ['agentB'] });
+  const slowProxy = await startProxy({
+    targetPort: host.server.port,
+    bytesPerSecond: 20_000,
+  });
+  const app = await openApp({
+    hosts: [{ ...host.fields, port: slowProxy.port }],
+    pro: true,
+  });
+  await (await openChat(page, { agent: 'Codex' })).runTurn('Hello');
+  const ignoredRecords = Array.from({ length: 100 }, () => ({
+    type: 'unknown',
+    padding: randomBytes(500).toString('base64'),
+  }));
+
+  await app.restart();
+  host.appendToLog([...ignoredRecords, ...buildTurns(1)]);
+  const chat = await openChat(page);
+
+  await expect(page.getByText('Catching up…')).toBeVisible();
+  await chat.waitForText('Answer 1.');
+  await expect(page.getByText('Catching up…')).toBeHidden();
 });

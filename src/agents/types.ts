@@ -54,6 +54,8 @@ export interface ChatState {
   answeringItemIds: string[];
   /** The server's log may hold events that are not in `items` yet. */
   isCatchingUp: boolean;
+  /** Part of `isCatchingUp`: such events are arriving now. */
+  isReadingBacklog: boolean;
   /** Why the chat cannot send, follow or save, other than the connection. `retry` clears it. */
   error: AppError | null;
 }

@@ -107,6 +107,7 @@ export class LoadedChat {
         needsServer &&
         record.lastInstructionAt !== null &&
         link.logStatus === null,
+      isReadingBacklog: link.isReadingBacklog,
       error: link.error ?? this.saveError,
     };
     if (!shallow(chatState, store.getState())) {

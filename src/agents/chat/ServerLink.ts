@@ -30,6 +30,8 @@ export class ServerLink {
   error: AppError | null = null;
   /** `null` until the log has been read to its end on the current connection. */
   logStatus: LogStatus | null = null;
+  /** Lines have arrived that were logged before this link attached, and more may follow. */
+  isReadingBacklog = false;
   private lease: ConnectionLease | null = null;
   private releaseLease: (() => void) | null = null;
   private stopFollowing: (() => void) | null = null;
@@ -130,10 +132,12 @@ export class ServerLink {
         onLine: (line, endOffset) => {
           applyLogLine(state, line, AGENTS[agent]);
           state.offset = endOffset;
+          this.isReadingBacklog = this.logStatus === null;
           this.listener.onTranscriptChange();
         },
         onCaughtUp: status => {
           this.logStatus = status;
+          this.isReadingBacklog = false;
           if (status === 'missing') {
             state.sessionId = getRecord().remoteSessionId;
           }
@@ -158,6 +162,7 @@ export class ServerLink {
     this.stopFollowing?.();
     this.stopFollowing = null;
     this.logStatus = null;
+    this.isReadingBacklog = false;
   }
 
   /** The server is idle, so a run that its log has not ended, or has lost, is over. */

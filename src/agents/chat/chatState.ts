@@ -19,6 +19,7 @@ export const INITIAL_CHAT_STATE: ChatState = {
   stoppingRunIds: [],
   answeringItemIds: [],
   isCatchingUp: false,
+  isReadingBacklog: false,
   error: null,
 };
 
@@ -26,7 +27,7 @@ export const INITIAL_CHAT_STATE: ChatState = {
 export function computeChatState(
   previous: ChatState,
   { transcript, outbox }: Sources,
-): Omit<ChatState, 'isCatchingUp' | 'error'> {
+): Omit<ChatState, 'isCatchingUp' | 'isReadingBacklog' | 'error'> {
   const reuseField = <Key extends keyof ChatState>(
     key: Key,
     value: ChatState[Key],

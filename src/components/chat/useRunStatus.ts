@@ -7,7 +7,8 @@ function getRunStatus(state: ChatState, isConnected: boolean) {
     state;
   const runId = activeRun?.id ?? queuedInstructions[0]?.id;
   if (!runId) {
-    return null;
+    // Not `isCatchingUp`, which would flash for a round trip whenever an idle chat opens.
+    return state.isReadingBacklog ? 'catchingUp' : null;
   }
   if (stoppingRunIds.includes(runId)) {
     return isConnected ? 'stopping' : 'stopsOnReconnect';
