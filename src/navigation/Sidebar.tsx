@@ -25,7 +25,7 @@ export function Sidebar({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { openRoute, openSession } = useAppNavigation();
+  const { switchToRoute, openSession } = useAppNavigation();
   const hosts = useRecords(useServices().hosts.collection);
   const groups = useGroups();
   const sessions = useOpenSessions();
@@ -57,7 +57,7 @@ export function Sidebar({
             label={t('hosts.title')}
             count={hosts.length}
             isSelected={selection?.tab === 'hosts' && !selectedGroup}
-            onPress={() => openRoute('Home', { tab: 'hosts' })}
+            onPress={() => switchToRoute('Home', { tab: 'hosts' })}
           />
           {groups.map(group => (
             <SidebarItem
@@ -67,7 +67,7 @@ export function Sidebar({
               count={hosts.filter(host => host.groupId === group.id).length}
               isSelected={group === selectedGroup}
               onPress={() =>
-                openRoute('Home', { tab: 'hosts', groupId: group.id })
+                switchToRoute('Home', { tab: 'hosts', groupId: group.id })
               }
             />
           ))}
@@ -97,7 +97,7 @@ export function Sidebar({
           icon={Settings}
           label={t('settings.title')}
           isSelected={selection?.tab === 'settings'}
-          onPress={() => openRoute('Home', { tab: 'settings' })}
+          onPress={() => switchToRoute('Home', { tab: 'settings' })}
         />
       </View>
     </View>

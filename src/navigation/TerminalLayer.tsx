@@ -6,7 +6,7 @@ import { useAppNavigation } from './useAppNavigation';
 
 /** Stays mounted at full size while hidden, so that no tab is reloaded or resized. */
 export function TerminalLayer({ isVisible }: { isVisible: boolean }) {
-  const { openRoute, goBack } = useAppNavigation();
+  const { openRoute, switchToRoute, goBack } = useAppNavigation();
   const openUrl = (url: string) => openRoute('Browser', { url });
   return (
     <InertView
@@ -17,7 +17,7 @@ export function TerminalLayer({ isVisible }: { isVisible: boolean }) {
         isVisible={isVisible}
         onBack={goBack}
         onOpenUrl={openUrl}
-        onEditHost={hostId => openRoute('HostEditor', { hostId })}
+        onEditHost={hostId => switchToRoute('HostEditor', { hostId })}
         renderAccessory={tabId => (
           <SignInAccessory
             key={tabId}

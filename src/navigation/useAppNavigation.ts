@@ -28,8 +28,23 @@ export function useAppNavigation() {
 
   return useMemo(() => {
     /** Pops back to the route if it is on the stack, so that switching between sessions never grows it. */
-    function openRoute(...[name, params]: RouteArguments): void {
+    function switchToRoute(...[name, params]: RouteArguments): void {
       navigation.dispatch(CommonActions.navigate(name, params, { pop: true }));
+    }
+
+    /** Back returns to the current screen. A covered route of the same name is removed first. */
+    function openRoute(...[name, params]: RouteArguments): void {
+      navigation.dispatch(state => {
+        const routes = state.routes.filter(
+          (route, index) => route.name !== name || index === state.index,
+        );
+        return CommonActions.reset({
+          ...state,
+          routes,
+          index: routes.length - 1,
+        });
+      });
+      navigation.dispatch(CommonActions.navigate(name, params));
     }
 
     const openHostDestination: OpenHostDestination = (hostId, destination) => {
@@ -52,11 +67,12 @@ export function useAppNavigation() {
         tunnel: ['Tunnels', { hostId }],
         agent: ['AgentChat', { hostId, chatId: id }],
       };
-      openRoute(...routesByKind[kind]);
+      switchToRoute(...routesByKind[kind]);
     }
 
     return {
       openRoute,
+      switchToRoute,
       openHostDestination,
       openSession,
       goBack: () => navigation.goBack(),

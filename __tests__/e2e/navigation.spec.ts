@@ -1,0 +1,31 @@
+import { getEditorScreen, openEditor, openFiles } from '../support/fileScreens';
+import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
+
+test.describe('a file opened while the editor is lower on the stack', () => {
+  test.beforeEach(async ({ page, openApp, sshServer }) => {
+    sshServer.writeFile('first.txt', 'first');
+    sshServer.writeFile('second.txt', 'second');
+    await openApp({ hosts: [{ server: sshServer }], device: 'tablet' });
+    const sidebar = page.getByRole('navigation');
+    await openFiles(page);
+    await (await openEditor(page, 'first.txt')).typeAtStart('unsaved ');
+    await sidebar.getByRole('tab', { name: 'Hosts' }).tap();
+    await getButton(sidebar, 'Editor on Practice').tap();
+    await getButton(sidebar, 'Files on Practice').tap();
+    const editor = await openEditor(page, 'second.txt');
+    await expect(editor.content).toHaveText('second');
+  });
+
+  test('returns to Files, and then to Hosts', async ({ page }) => {
+    await getButton(page, 'Back').tap();
+    await expect(getButton(page, 'second.txt')).toBeVisible();
+    await getButton(page, 'Back').tap();
+    await expect(getButton(page, 'Add host')).toBeVisible();
+  });
+
+  test('keeps the unsaved text of the other tab', async ({ page }) => {
+    await page.getByRole('tab', { name: 'first.txt' }).tap();
+    await expect(getEditorScreen(page).content).toHaveText('unsaved first');
+  });
+});
