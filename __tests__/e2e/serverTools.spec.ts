@@ -106,6 +106,16 @@ test.describe('tunnels', () => {
     await expect.poll(() => isPortFree(localPort)).toBe(true);
   });
 
+  test('the browser says why a tunnel cannot reach its target', async ({
+    page,
+  }) => {
+    const closedPort = await findFreePort();
+    await addTunnel(page, localPort, closedPort);
+    await page.getByRole('switch').tap();
+    await getButton(page, 'Open in browser').tap();
+    await expect(page.getByRole('alert')).toContainText(`:${closedPort}`);
+  });
+
   test('a privileged local port is refused', async ({ page }) => {
     await addTunnel(page, 1023, remotePort);
     await expect(page.getByRole('alert')).toHaveText(

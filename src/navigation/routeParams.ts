@@ -9,7 +9,8 @@ export type EntryRouteParams = {
   HostEditor: { hostId?: string; groupId?: string };
   Groups: undefined;
   Paywall: undefined;
-  Browser: { url: string };
+  /** `tunnelId` is the tunnel that serves `url`. */
+  Browser: { url: string; tunnelId?: string };
   Terminal: undefined;
   SshKeys: undefined;
   KeyImport: undefined;

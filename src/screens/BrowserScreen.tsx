@@ -3,10 +3,18 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { useStore } from 'zustand';
 import { Banner, IconButton, Screen, useDialogs } from '../components/ui';
 import { useServices } from '../hooks/useServices';
+import { translateError } from '../i18n/translateError';
 import type { BrowserViewHandle } from '../platform/webViews';
 import { useTheme } from '../theme';
+
+interface Props {
+  url: string;
+  tunnelId?: string;
+  onBack(): void;
+}
 
 function getUrlHost(url: string): string {
   try {
@@ -16,21 +24,20 @@ function getUrlHost(url: string): string {
   }
 }
 
-export function BrowserScreen({
-  url,
-  onBack,
-}: {
-  url: string;
-  onBack(): void;
-}) {
+export function BrowserScreen({ url, tunnelId, onBack }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { BrowserView, device } = useServices().platform;
+  const { platform, tunnels } = useServices();
+  const { BrowserView, device } = platform;
   const { showError } = useDialogs();
   const viewRef = useRef<BrowserViewHandle>(null);
   const [currentUrl, setCurrentUrl] = useState(url);
   const [isLoading, setIsLoading] = useState(true);
   const [errorDescription, setErrorDescription] = useState<string | null>(null);
+  // The WebView sees only a closed socket. The tunnel knows why the server closed it.
+  const tunnelError = useStore(tunnels.store, () =>
+    tunnelId ? tunnels.getStatus(tunnelId).error : null,
+  );
 
   function reloadPage() {
     setErrorDescription(null);
@@ -71,7 +78,11 @@ export function BrowserScreen({
         errorDescription !== null && (
           <Banner
             tone="danger"
-            message={t('common.browser.failed', { detail: errorDescription })}
+            message={
+              tunnelError
+                ? translateError(t, tunnelError)
+                : t('common.browser.failed', { detail: errorDescription })
+            }
             action={{ label: t('common.retry'), onPress: reloadPage }}
           />
         )

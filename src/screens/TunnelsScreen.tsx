@@ -12,10 +12,15 @@ interface Props {
   onBack(): void;
   /** Without `tunnel`, adds one. */
   onEdit(tunnel?: Tunnel): void;
-  onOpenUrl(url: string): void;
+  onOpenInBrowser(tunnel: Tunnel): void;
 }
 
-export function TunnelsScreen({ hostId, onBack, onEdit, onOpenUrl }: Props) {
+export function TunnelsScreen({
+  hostId,
+  onBack,
+  onEdit,
+  onOpenInBrowser,
+}: Props) {
   const { t } = useTranslation();
   const tunnels = useRecords(useServices().tunnels.collection)
     .filter(tunnel => tunnel.hostId === hostId)
@@ -39,7 +44,7 @@ export function TunnelsScreen({ hostId, onBack, onEdit, onOpenUrl }: Props) {
           key={tunnel.id}
           tunnel={tunnel}
           onEdit={() => onEdit(tunnel)}
-          onOpenUrl={onOpenUrl}
+          onOpenInBrowser={() => onOpenInBrowser(tunnel)}
         />
       ))}
       <AppText variant="footnote" color="secondary">

@@ -7,18 +7,14 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
 import { translateError } from '../../i18n/translateError';
-import {
-  formatTunnel,
-  getTunnelUrl,
-  type Tunnel,
-} from '../../services/tunnels/tunnelSchema';
+import { formatTunnel, type Tunnel } from '../../services/tunnels/tunnelSchema';
 import { spacing } from '../../theme';
 import { AppText, Banner, Button, IconTile, Section, Toggle } from '../ui';
 
 interface Props {
   tunnel: Tunnel;
   onEdit(): void;
-  onOpenUrl(url: string): void;
+  onOpenInBrowser(): void;
 }
 
 const TONES = {
@@ -29,7 +25,7 @@ const TONES = {
   failed: 'danger',
 } as const;
 
-export function TunnelCard({ tunnel, onEdit, onOpenUrl }: Props) {
+export function TunnelCard({ tunnel, onEdit, onOpenInBrowser }: Props) {
   const { t } = useTranslation();
   const { tunnels } = useServices();
   const { state, error } = useStore(tunnels.store, () =>
@@ -75,7 +71,7 @@ export function TunnelCard({ tunnel, onEdit, onOpenUrl }: Props) {
             icon={Globe}
             label={t('tunnels.openInBrowser')}
             disabled={state !== 'connected'}
-            onPress={() => onOpenUrl(getTunnelUrl(tunnel))}
+            onPress={onOpenInBrowser}
             style={styles.fill}
           />
           <Button

@@ -36,7 +36,7 @@ function BrowserRoute({ navigation, route }: RouteProps<'Browser'>) {
   return (
     <BrowserScreen
       key={route.params.url}
-      url={route.params.url}
+      {...route.params}
       onBack={navigation.goBack}
     />
   );

@@ -11,7 +11,7 @@ import { TunnelEditorScreen } from '../../screens/TunnelEditorScreen';
 import { TunnelsScreen } from '../../screens/TunnelsScreen';
 import type { DatabaseConnection } from '../../services/databases/databaseSchema';
 import type { GitChange } from '../../services/git/types';
-import type { Tunnel } from '../../services/tunnels/tunnelSchema';
+import { getTunnelUrl, type Tunnel } from '../../services/tunnels/tunnelSchema';
 import type { RouteProps } from '../routeParams';
 import { useAppNavigation } from '../useAppNavigation';
 import { useDiscardGuard } from '../useDiscardGuard';
@@ -92,7 +92,12 @@ function TunnelsRoute({
       hostId={hostId}
       onBack={navigation.goBack}
       onEdit={tunnel => navigation.navigate('TunnelEditor', { hostId, tunnel })}
-      onOpenUrl={url => navigation.navigate('Browser', { url })}
+      onOpenInBrowser={tunnel =>
+        navigation.navigate('Browser', {
+          url: getTunnelUrl(tunnel),
+          tunnelId: tunnel.id,
+        })
+      }
     />
   );
 }
