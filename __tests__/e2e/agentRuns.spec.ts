@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { restoreLink, test } from '../support/agentFixtures';
 import { openChat, RUN_TIMEOUT } from '../support/chatScreen';
 import { getEditorScreen } from '../support/fileScreens';
@@ -263,4 +264,34 @@ test('attached images reach the model and stay out of git status', async ({
   await chat.waitForText('with 4 image(s)');
   await expect(getButton(chat.feed, 'Image 4').locator('img')).toBeAttached();
   expect(await readGitStatus()).toBe(expectedStatus);
+});
+
+test('a large image reaches the server at 2048 pixels', async ({
+  page,
+  openAgentChat,
+}) => {
+  const { host, chat } = await openAgentChat('Codex');
+  const dataUrl = await page.evaluate(() =>
+    Object.assign(document.createElement('canvas'), {
+      width: 4096,
+      height: 3072,
+    }).toDataURL(),
+  );
+  const buffer = Buffer.from(dataUrl.split(',')[1], 'base64');
+  const fileChooser = page.waitForEvent('filechooser');
+  await chat.tapButton('Attach images');
+  await (
+    await fileChooser
+  ).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
+  await getButton(page, 'Remove image 1').waitFor();
+
+  await chat.sendText('What do you see?');
+  await chat.waitForText('with 1 image(s)');
+
+  const imagePath = await host.server.runCommand(
+    'find "$PWD/project" -name "*.png"',
+  );
+  const png = readFileSync(imagePath.trim());
+  // A PNG's header has its width at byte 16 and its height at byte 20.
+  expect([png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([2048, 1536]);
 });

@@ -1,3 +1,4 @@
+import { spawn } from 'node:child_process';
 import { acquireDatabaseServer } from '../../dev/servers/databaseServers';
 import { restoreLink, test } from '../support/agentFixtures';
 import { RUN_TIMEOUT } from '../support/chatScreen';
@@ -9,6 +10,16 @@ const SETUPS = [
   { device: 'phone', language: 'en' },
   { device: 'tablet', language: 'es' },
 ] as const;
+
+/** Uses a whole core under `name`. `timeout` ends it even if the test's worker is killed. */
+function startBusyProcess(name: string) {
+  const child = spawn(
+    'timeout',
+    ['90', 'bash', '-c', 'exec -a "$0" yes', name],
+    { stdio: 'ignore' },
+  );
+  return { stop: () => child.kill() };
+}
 
 for (const { device, language } of SETUPS) {
   test(`an incident is resolved over a failing link (${device}, ${language})`, async ({
@@ -45,10 +56,18 @@ for (const { device, language } of SETUPS) {
       await tapButton('common.save');
     });
 
-    await runStep('read the panel across a cut', async () => {
+    await runStep('find the runaway service in the panel', async () => {
+      const serviceName = `tides-${device}`;
+      const service = stopAfterTest(startBusyProcess(serviceName));
       await screen.openTool('panel');
       await tapButton('connections.unknownKey.trust');
-      await waitForText(/^PID \d+/);
+      await expect(page.getByText(serviceName, { exact: true })).toBeVisible(
+        RUN_TIMEOUT,
+      );
+      service.stop();
+    });
+
+    await runStep('read the panel across a cut', async () => {
       const staleNotice = page.getByText(
         new RegExp(t('panel.stale', { time: '.+' })),
       );
