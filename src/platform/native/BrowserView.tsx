@@ -38,6 +38,8 @@ export function BrowserView({
       onNavigationStateChange={navigation => onUrlChange(navigation.url)}
       onLoadProgress={event => onLoadingChange(event.nativeEvent.progress < 1)}
       onLoadEnd={() => onLoadingChange(false)}
+      // On iOS, the library's own spinner would stay after a reload that fails.
+      renderLoading={() => <></>}
       onError={event => {
         // Suppresses the library's untranslated error view.
         event.preventDefault();
