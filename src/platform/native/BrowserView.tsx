@@ -34,7 +34,15 @@ export function BrowserView({
       // Tunnels to different servers share the host 127.0.0.1, and must not share its cookies.
       incognito
       originWhitelist={ALL_ORIGINS}
-      onShouldStartLoadWithRequest={isAllowedUrl}
+      onShouldStartLoadWithRequest={request => {
+        const isAllowed = isAllowedUrl(request);
+        // iOS, which alone sets isTopFrame, reports no error for a refused URL and stays blank.
+        if (!isAllowed && request.isTopFrame && /^http:/.test(request.url)) {
+          onLoadingChange(false);
+          onError(new URL(request.url).origin);
+        }
+        return isAllowed;
+      }}
       onNavigationStateChange={navigation => onUrlChange(navigation.url)}
       onLoadProgress={event => onLoadingChange(event.nativeEvent.progress < 1)}
       onLoadEnd={() => onLoadingChange(false)}
