@@ -32,5 +32,6 @@ export function TerminalLayer({ isVisible }: { isVisible: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  hidden: { zIndex: -1, opacity: 0, pointerEvents: 'none' },
+  // No `zIndex`: Fabric reorders siblings by detaching their native views.
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });
