@@ -10,7 +10,7 @@ const LAYERS = [
   'remote',
   'platform',
 ];
-const BASE_DIRECTORIES = ['theme', 'i18n', 'types', 'utils'];
+const BASE_DIRECTORIES = ['theme', 'i18n', 'utils'];
 
 const DEVICE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',

@@ -15,8 +15,6 @@ export interface FtpServerOptions extends AccountOptions {
   configLines?: string[];
 }
 
-export type FtpServer = Awaited<ReturnType<typeof startFtpServer>>;
-
 function writeConfig(
   account: PracticeAccount,
   port: number,
