@@ -39,6 +39,20 @@ test('the first drop offers Keep shell running, and the next one returns to the 
   await app.captureScreen('resumed');
 });
 
+test('the offer has no text outside a Text component', async ({
+  page,
+  openApp,
+  sshServer,
+  startProxy,
+}) => {
+  const proxy = await startProxy({ targetPort: sshServer.port });
+  await openApp({ hosts: [{ server: sshServer, port: proxy.port }] });
+  await openTerminal(page);
+  proxy.resetConnections();
+  const buttonRow = getButton(page, 'Keep shell running').locator('..');
+  expect(await buttonRow.textContent()).toBe('Keep shell running');
+});
+
 test('a killed app returns to vim, and closing the tab ends the shell', async ({
   page,
   openApp,

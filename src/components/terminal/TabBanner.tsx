@@ -73,7 +73,6 @@ export function TabBanner({ tab }: { tab: TerminalTab }) {
       />
       {isOffer && (
         <View style={styles.buttons}>
-          {' '}
           <Button
             compact
             label={t('shells.keepRunning')}
