@@ -264,6 +264,23 @@ test.describe('compose box', () => {
     await expect.poll(readInput).toBe('git commit');
   });
 
+  test('asks before inserting lines that would run', async ({
+    page,
+    terminal,
+    sshServer,
+  }) => {
+    const readInput = await terminal.recordInput(sshServer);
+    await terminal.tapButton('Compose');
+    await getTextbox(page, 'Command').fill('one\ntwo');
+    await terminal.tapButton('Insert without running');
+    await expect(
+      page.getByRole('dialog', { name: 'Paste 2 lines?' }),
+    ).toBeVisible();
+    await terminal.tapButton('Cancel');
+    await terminal.typeText('x');
+    await expect.poll(readInput).toBe('x');
+  });
+
   test('keeps its draft while closed', async ({ page, terminal }) => {
     const field = getTextbox(page, 'Command');
     await terminal.tapButton('Compose');

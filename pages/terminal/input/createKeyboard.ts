@@ -58,7 +58,8 @@ export function createKeyboard(
   }
 
   function submitText(text: string, shouldRun: boolean): void {
-    pasteText(text, true);
+    // Run confirms that every line may run. Insert does not.
+    pasteText(text, shouldRun);
     if (shouldRun) {
       session.sendKey('\r');
     }
