@@ -85,6 +85,31 @@ test('recovers from a killed WebView without answering old queries', async ({
   await expect.poll(readInput).toBe('\x1b[0nx');
 });
 
+test('keeps its text when a hidden WebView is killed after a rotation', async ({
+  app,
+  page,
+  terminal,
+}) => {
+  const longCommand = `echo ${'x'.repeat(50)}`;
+  await terminal.runCommand('echo EAR""LIER');
+  await terminal.waitForText(/^EARLIER\npractice\$$/m);
+  await terminal.typeText(`${longCommand} end`);
+  await terminal.waitForText(/end$/);
+  await terminal.tapButton('Back');
+
+  await page.setViewportSize({ width: 740, height: 360 });
+  await app.controls.terminatePageViews();
+  const hiddenRows = page.frameLocator('iframe').locator('.xterm-rows');
+  await expect(hiddenRows).toContainText('end');
+
+  await terminal.tapButton('Terminal');
+  await terminal.runCommand('');
+  await terminal.waitForText(/^x+ end$/m);
+  expect(await terminal.readScreen()).toContain(
+    `EARLIER\npractice$ ${longCommand} end`,
+  );
+});
+
 test('keeps the screen awake only while it is shown', async ({
   app,
   terminal,

@@ -69,5 +69,10 @@ export function createLayout(terminal: Terminal, container: HTMLElement) {
     fitGrid();
   }
 
-  return { applyAppearance, setVisible };
+  function holdSize(columns: number, rows: number): void {
+    isPageVisible = false;
+    terminal.resize(columns, rows);
+  }
+
+  return { applyAppearance, setVisible, holdSize };
 }

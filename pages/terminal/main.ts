@@ -74,6 +74,8 @@ function handleCommand(command: PageCommand): void {
       return layout.applyAppearance(command.appearance);
     case 'setVisible':
       return layout.setVisible(command.isVisible);
+    case 'holdSize':
+      return layout.holdSize(command.columns, command.rows);
     case 'focus':
       return terminal.focus();
     case 'blur':

@@ -55,6 +55,8 @@ export type ViewCommand =
   | { type: 'appearance'; appearance: PageAppearance }
   /** A hidden page keeps its grid, because a resized program redraws, which counts as new output. */
   | { type: 'setVisible'; isVisible: boolean }
+  /** Precedes `appearance`. The grid has this size until the page is visible. */
+  | { type: 'holdSize'; columns: number; rows: number }
   | { type: 'focus' }
   | { type: 'blur' }
   /** `key` is a `KeyboardEvent.key` value. */

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { getFormatters } from '../../i18n/formatters';
+import type { TerminalSize } from '../../platform/remote/ssh';
 import type { PageViewHandle } from '../../platform/webViews';
 import type {
   PageAppearance,
@@ -40,6 +41,7 @@ export function useTerminalPage(
   const copyText = useCopyText();
   const viewRef = useRef<PageViewHandle>(null);
   const attachmentRef = useRef<PageAttachment>(null);
+  const sizeRef = useRef<TerminalSize>(null);
   const [viewKey, setViewKey] = useState(0);
   const [isLoaded, setIsLoaded] = useState(false);
   const [viewState, setViewState] = useState(INITIAL_VIEW_STATE);
@@ -79,8 +81,16 @@ export function useTerminalPage(
           postCommand,
           formatDividerLabel,
         });
+        // Output replays correctly only at the size for which it was written.
+        if (sizeRef.current && !isVisible) {
+          postCommand({ type: 'holdSize', ...sizeRef.current });
+        }
         postCommand({ type: 'appearance', appearance });
         return setIsLoaded(true);
+      case 'ready':
+      case 'resize':
+        sizeRef.current = { columns: event.columns, rows: event.rows };
+        return attachmentRef.current?.handleEvent(event);
       case 'viewState':
         return setViewState(state => ({ ...state, ...event.changes }));
       case 'copy':
