@@ -53,6 +53,33 @@ test('the offer has no text outside a Text component', async ({
   expect(await buttonRow.textContent()).toBe('Keep shell running');
 });
 
+test('a reconnect keeps the scroll position', async ({
+  page,
+  openApp,
+  sshServer,
+  startProxy,
+}) => {
+  const proxy = await startProxy({ targetPort: sshServer.port });
+  const app = await openApp({
+    hosts: [{ server: sshServer, port: proxy.port, keepShellRunning: true }],
+  });
+  const terminal = await openTerminal(page);
+  await terminal.runCommand('seq 5000');
+  await terminal.waitForText(/^5000\npractice\$$/m);
+  await page.keyboard.press('Shift+PageUp');
+  await expect(getButton(page, 'Jump to the end')).toBeVisible();
+  const rows = await terminal.readRows();
+
+  proxy.cut();
+  await expect(terminal.rows).not.toHaveCount(rows.length);
+  await proxy.restore();
+  await app.controls.setNetworkConnected(true);
+
+  // The banner's rows return after the screen has been restored.
+  await expect(terminal.rows).toHaveCount(rows.length);
+  await terminal.waitForText(rows[10]);
+});
+
 test('a killed app returns to vim, and closing the tab ends the shell', async ({
   page,
   openApp,

@@ -1,6 +1,9 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import type { Terminal } from '@xterm/xterm';
-import type { SessionCommand } from '../../src/terminal/pageProtocol';
+import {
+  SCROLLBACK_LINE_COUNT,
+  type SessionCommand,
+} from '../../src/terminal/pageProtocol';
 import { createTaskQueue } from '../../src/utils/createTaskQueue';
 import { createSnapshotSerializer } from './createSnapshotSerializer';
 import { buildDivider, buildModeReset } from './divider';
@@ -33,9 +36,29 @@ export function createSession(terminal: Terminal, localEcho: LocalEcho) {
   let isConnected = false;
   let isTmux = false;
   let isSendingKey = false;
+  /** The top row of a view that was scrolled back before a reset, until the replay reaches it. */
+  let rowToRestore: number | null = null;
 
   function writeAndWait(data: string): Promise<void> {
     return new Promise(resolve => terminal.write(data, resolve));
+  }
+
+  function saveScrollPosition(): void {
+    const { viewportY, baseY } = terminal.buffer.active;
+    // A full scrollback has discarded rows, so its row numbers differ from the replay's.
+    if (viewportY < baseY && baseY < SCROLLBACK_LINE_COUNT) {
+      rowToRestore = viewportY;
+    }
+  }
+
+  function restoreScrollPosition(isReplay: boolean): void {
+    if (!isReplay) {
+      rowToRestore = null;
+    }
+    if (rowToRestore !== null && rowToRestore < terminal.buffer.active.baseY) {
+      terminal.scrollToLine(rowToRestore);
+      rowToRestore = null;
+    }
   }
 
   function writeOutput(bytes: Uint8Array, isReplay: boolean): void {
@@ -45,6 +68,7 @@ export function createSession(terminal: Terminal, localEcho: LocalEcho) {
       replayFlags.shift();
       unparsedByteCount -= bytes.length;
       postEvent({ type: 'acknowledge', byteCount: bytes.length });
+      restoreScrollPosition(isReplay);
       localEcho.handleOutput();
     });
   }
@@ -60,6 +84,7 @@ export function createSession(terminal: Terminal, localEcho: LocalEcho) {
     switch (command.type) {
       case 'reset':
         localEcho.reset();
+        saveScrollPosition();
         await writeAndWait(FULL_RESET);
         break;
       case 'divider':
