@@ -107,6 +107,15 @@ module.exports = {
       files: ['App.tsx', 'src/**/*.{ts,tsx}'],
       excludedFiles: ['src/platform/native/**'],
       rules: {
+        // The preview draws text that is outside a Text, which is an error on a phone.
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=/^\\s+$/])',
+            message: 'Put text inside AppText.',
+          },
+        ],
         '@typescript-eslint/no-restricted-imports': [
           'error',
           { paths: [iconRestriction], patterns: [deviceRestriction] },
