@@ -22,6 +22,8 @@ interface Dependencies {
   connections: ConnectionService;
   registry: ShellRegistry;
   updateTab(changes: Partial<TerminalTab>): void;
+  /** The shell has printed something that the tab did not have. */
+  onNewOutput(): void;
   /** A dropped connection has ended a login shell that was not persistent. */
   onShellDropped(): void;
   /** The user cancelled the login before the tab had a shell. */
@@ -37,6 +39,7 @@ export class TabSession {
   private shell: Shell | null = null;
   private isShellStarted = false;
   private hasHadShell = false;
+  private outputReceivedAt = 0;
 
   constructor(
     private readonly definition: TabDefinition,
@@ -134,10 +137,16 @@ export class TabSession {
       onOutput: chunk => {
         output.writeOutput(chunk);
         this.outputEmitter.emit(chunk);
+        this.dependencies.onNewOutput();
+        this.outputReceivedAt = Date.now();
       },
-      onRestore: screen => {
+      onRestore: (screen, lastOutputAt) => {
         output.replaceShellOutput(screen);
         this.outputEmitter.emit(screen);
+        if (lastOutputAt > this.outputReceivedAt) {
+          this.dependencies.onNewOutput();
+        }
+        this.outputReceivedAt = Date.now();
       },
       onEnd: end => this.handleShellEnd(lease, end),
     };

@@ -95,6 +95,12 @@ export async function createTerminalService({
     });
   }
 
+  function markNewOutput(tabId: string): void {
+    if (!isTabVisible(tabId) && !getTab(tabId)?.hasNewOutput) {
+      updateTab(tabId, { hasNewOutput: true });
+    }
+  }
+
   function offerKeepRunning({ id, hostId }: TerminalTab): void {
     const isOff = hosts.getHost(hostId)?.keepShellRunning === false;
     if (isOff && !offeredHosts.getRecord(hostId)) {
@@ -112,13 +118,9 @@ export async function createTerminalService({
       connections,
       registry,
       updateTab: changes => updateTab(tab.id, changes),
+      onNewOutput: () => markNewOutput(tab.id),
       onShellDropped: () => offerKeepRunning(tab),
       onLoginCancelled: () => closeTab(tab.id),
-    });
-    session.outputEmitter.subscribe(() => {
-      if (!isTabVisible(tab.id) && !getTab(tab.id)?.hasNewOutput) {
-        updateTab(tab.id, { hasNewOutput: true });
-      }
     });
     sessions.set(tab.id, session);
     recentTabIds.unshift(tab.id);
@@ -226,8 +228,10 @@ export async function createTerminalService({
     dismissNotice(tabId);
     for (const { id } of liveTabs) {
       const session = sessions.get(id);
-      if (session && !session.view.hasSentInput) {
-        session.replaceShell();
+      if (session?.view.hasSentInput) {
+        updateTab(id, { notice: 'shellInUse' });
+      } else {
+        session?.replaceShell();
       }
     }
   }

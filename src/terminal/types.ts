@@ -15,7 +15,8 @@ export type TabStatus =
 export type TmuxFailure = 'tmuxMissing' | 'tmuxTooOld' | 'tmuxFailed';
 
 /** Each is a key of the `shells.notices` translations. */
-export type TabNotice = TmuxFailure | 'offerKeepRunning' | 'shellLost';
+export type TabNotice =
+  TmuxFailure | 'offerKeepRunning' | 'shellInUse' | 'shellLost';
 
 export interface TerminalTab {
   id: string;

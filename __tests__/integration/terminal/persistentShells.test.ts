@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { startDropbearServer } from '../../../dev/servers/dropbearServer';
 import { startSshServer } from '../../../dev/servers/sshServer';
@@ -345,5 +346,38 @@ describe('without a usable tmux', () => {
       notice: 'tmuxMissing',
       isPersistent: false,
     });
+  });
+});
+
+describe('a hidden tab, after a reconnect', () => {
+  /** Longer than the error of tmux's activity time, which is in whole seconds. */
+  const QUIET_INTERVAL_MS = 3000;
+  let fixture;
+  let tab;
+
+  beforeEach(async () => {
+    fixture = await startFixture(PERSISTENT);
+    tab = await fixture.openShell();
+    tab.typeText(
+      'until [ -e ~/go ]; do sleep 0.1; done; echo; echo woke; touch ~/printed\r',
+    );
+    await tab.waitForLines(lines => lines.join('').endsWith('~/printed'));
+    await sleep(QUIET_INTERVAL_MS);
+    fixture.terminal.setScreenVisible(false);
+    await fixture.cutLink();
+  });
+
+  test('is not marked if its shell printed nothing', async () => {
+    await fixture.restoreLink();
+    await tab.waitForState('connected');
+    expect(tab.getTab().hasNewOutput).toBe(false);
+  });
+
+  test('is marked if its shell printed during the gap', async () => {
+    fixture.server.writeFile('go', '');
+    await fixture.waitForFile('printed');
+    await fixture.restoreLink();
+    await tab.waitForLine('woke');
+    expect(tab.getTab().hasNewOutput).toBe(true);
   });
 });

@@ -192,7 +192,7 @@ describe('a dropped connection without "Keep shell running"', () => {
     ).toBe(true);
   });
 
-  test('accepting the offer does not end a shell that is in use', async () => {
+  test('accepting the offer keeps a shell that is in use, with a notice', async () => {
     const fixture = await startFixture();
     const tab = await fixture.openShell();
     await fixture.cutLink();
@@ -204,5 +204,6 @@ describe('a dropped connection without "Keep shell running"', () => {
     tab.typeText('echo; echo $value\r');
 
     await tab.waitForLine('kept');
+    expect(tab.getTab().notice).toBe('shellInUse');
   });
 });

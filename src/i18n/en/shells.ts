@@ -4,6 +4,8 @@ export const shells = {
   notices: {
     offerKeepRunning:
       'The connection dropped and your shell ended. Next time it can keep running on the server.',
+    shellInUse:
+      'New tabs will keep running. This shell was already in use, so it will still end if the connection drops.',
     shellLost:
       'Your shell is no longer on the server, which may have restarted. This is a new one.',
     tmuxMissing:

@@ -6,6 +6,8 @@ export const shells: typeof en.shells = {
   notices: {
     offerKeepRunning:
       'Se cortó la conexión y tu shell terminó. La próxima vez puede seguir activa en el servidor.',
+    shellInUse:
+      'Las pestañas nuevas seguirán activas. Esta shell ya estaba en uso, así que aún terminará si se corta la conexión.',
     shellLost:
       'Tu shell ya no está en el servidor, que quizá se reinició. Esta es una nueva.',
     tmuxMissing:

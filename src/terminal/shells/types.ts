@@ -12,8 +12,8 @@ export interface ShellListener {
   /** Called once, before any output. The shell accepts input from then on. */
   onStart(start: { isResumed: boolean }): void;
   onOutput(chunk: Uint8Array): void;
-  /** `screen` replaces all earlier output of this shell. */
-  onRestore(screen: Uint8Array): void;
+  /** `screen` replaces all earlier output of this shell. `lastOutputAt` can be up to 2 s and a round trip early. */
+  onRestore(screen: Uint8Array, lastOutputAt: number): void;
   onEnd(end: ShellEnd): void;
 }
 

@@ -24,7 +24,7 @@ import {
   parseCapture,
   type PaneCapture,
 } from './paneCapture';
-import { isPaneStateReply } from './paneState';
+import { IDLE_SECONDS, isPaneStateReply } from './paneState';
 import {
   buildAttachCommand,
   EXIT_SHELL_NOT_FOUND,
@@ -68,6 +68,7 @@ export class TmuxShell implements Shell {
   private isStarted = false;
   /** Not `null` while a capture is pending. */
   private captureReplies: Reply[] | null = null;
+  private captureRequestedAt = 0;
 
   constructor({
     lease,
@@ -121,6 +122,7 @@ export class TmuxShell implements Shell {
   restoreScreen(): void {
     if (this.isAttached && !this.captureReplies) {
       this.captureReplies = [];
+      this.captureRequestedAt = Date.now();
       this.sendCommand(
         buildCaptureCommand(this.size, this.historyCache.startRow),
       );
@@ -221,7 +223,11 @@ export class TmuxShell implements Shell {
     }
     // A resumed shell accepts input only from now on, so that the user never types at an old screen.
     this.reportStart();
-    this.listener?.onRestore(drawCapture(capture));
+    const maxIdleMs = (capture.state[IDLE_SECONDS] + 1) * 1000;
+    this.listener?.onRestore(
+      drawCapture(capture),
+      this.captureRequestedAt - maxIdleMs,
+    );
 
     const {
       pane_width: columns,

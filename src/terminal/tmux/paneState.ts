@@ -15,6 +15,9 @@ export const PRIVATE_MODES = [
   ['bracket_paste_flag', 2004],
 ] as const;
 
+/** Whole seconds since the pane's last output. `display-message` expands `%s` to the server's time. */
+export const IDLE_SECONDS = 'e|-:%s,#{window_activity}';
+
 const STATE_FORMATS = [
   'pane_width',
   'pane_height',
@@ -29,6 +32,7 @@ const STATE_FORMATS = [
   'scroll_region_lower',
   'insert_flag',
   'origin_flag',
+  IDLE_SECONDS,
   ...PRIVATE_MODES.map(([format]) => format),
 ] as const;
 
