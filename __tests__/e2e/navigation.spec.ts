@@ -29,3 +29,21 @@ test.describe('a file opened while the editor is lower on the stack', () => {
     await expect(getEditorScreen(page).content).toHaveText('unsaved first');
   });
 });
+
+test('a tab tapped while a screen is opening closes that screen', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  const controls = [
+    await getButton(page, 'Add host').elementHandle(),
+    await page.getByRole('tab', { name: 'Settings' }).elementHandle(),
+  ];
+  await page.evaluate(
+    elements => elements.forEach(element => (element as HTMLElement).click()),
+    controls,
+  );
+
+  await expect(getButton(page, 'SSH keys')).toBeVisible();
+  await expect(page.getByLabel('Username')).not.toBeAttached();
+});

@@ -15,12 +15,13 @@ import { useAppNavigation } from '../useAppNavigation';
 
 export function HomeRoute({ route }: RouteProps<'Home'>) {
   const { tab, groupId } = route.params;
-  const { openRoute, openHostDestination, openSession } = useAppNavigation();
+  const { openRoute, switchToRoute, openHostDestination, openSession } =
+    useAppNavigation();
   const hasSidebar = useHasSidebar();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const selectTab = (selectedTab: HomeTab) =>
-    openRoute('Home', { tab: selectedTab });
+    switchToRoute('Home', { tab: selectedTab });
 
   useBackButton(() => selectTab('hosts'), isFocused && tab !== 'hosts');
 
