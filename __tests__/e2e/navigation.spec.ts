@@ -47,3 +47,27 @@ test('a tab tapped while a screen is opening closes that screen', async ({
   await expect(getButton(page, 'SSH keys')).toBeVisible();
   await expect(page.getByLabel('Username')).not.toBeAttached();
 });
+
+test('Back skips a comparison whose conflict was resolved in the editor', async ({
+  page,
+  openApp,
+  sshServer,
+}) => {
+  sshServer.writeFile('notes.txt', 'original');
+  await openApp({ hosts: [{ server: sshServer }], device: 'tablet' });
+  const sidebar = page.getByRole('navigation');
+  await openFiles(page);
+  await (await openEditor(page, 'notes.txt')).typeAtStart('mine ');
+  await sidebar.getByRole('tab', { name: 'Hosts' }).tap();
+  await getButton(sidebar, 'Editor on Practice').tap();
+  sshServer.writeFile('notes.txt', 'theirs');
+  await getButton(page, 'Save').tap();
+  await getButton(page, 'Compare').tap();
+  await getButton(sidebar, 'Files on Practice').tap();
+  await openEditor(page, 'notes.txt');
+  await getButton(page, 'Overwrite').tap();
+
+  await getButton(page, 'Back').tap();
+  await getButton(page, 'Back').tap();
+  await expect(getButton(page, 'Add host')).toBeVisible();
+});

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import Equal from 'lucide-react-native/icons/equal';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { DiffView } from '../components/diff/DiffView';
 import {
   Banner,
@@ -20,9 +21,11 @@ import { getBaseName } from '../utils/remotePath';
 /** The differences behind a tab's save conflict. */
 export function CompareScreen({
   tabId,
+  isFocused,
   onBack,
 }: {
   tabId: string;
+  isFocused: boolean;
   onBack(): void;
 }) {
   const { t } = useTranslation();
@@ -39,6 +42,17 @@ export function CompareScreen({
     gcTime: 0,
     structuralSharing: false,
   });
+
+  // The editor can resolve the conflict or close the tab while this screen is covered.
+  const isConflictOpen = useStore(editor.store, ({ tabs }) =>
+    tabs.some(tab => tab.id === tabId && tab.conflict === conflict),
+  );
+  const leaveScreen = useEffectEvent(onBack);
+  useEffect(() => {
+    if (isFocused && !isConflictOpen) {
+      leaveScreen();
+    }
+  }, [isFocused, isConflictOpen]);
 
   function renderDifferences() {
     if (error) {
@@ -69,10 +83,8 @@ export function CompareScreen({
       label={label}
       variant={variant}
       style={styles.choice}
-      onPress={() => {
-        void resolveConflict();
-        onBack();
-      }}
+      disabled={!isConflictOpen}
+      onPress={resolveConflict}
     />
   );
 

@@ -49,7 +49,11 @@ function CompareRoute({
   route,
 }: RouteProps<'Compare', InnerParams>) {
   return (
-    <CompareScreen tabId={route.params.tabId} onBack={navigation.goBack} />
+    <CompareScreen
+      tabId={route.params.tabId}
+      isFocused={useIsFocused()}
+      onBack={navigation.goBack}
+    />
   );
 }
 
