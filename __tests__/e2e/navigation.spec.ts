@@ -1,6 +1,7 @@
 import { getEditorScreen, openEditor, openFiles } from '../support/fileScreens';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/locators';
+import { getButton, getTextbox } from '../support/locators';
+import { openTerminal } from '../support/terminalScreen';
 
 test.describe('a file opened while the editor is lower on the stack', () => {
   test.beforeEach(async ({ page, openApp, sshServer }) => {
@@ -70,4 +71,27 @@ test('Back skips a comparison whose conflict was resolved in the editor', async 
   await getButton(page, 'Back').tap();
   await getButton(page, 'Back').tap();
   await expect(getButton(page, 'Add host')).toBeVisible();
+});
+
+test.describe('leaving an edited form that a terminal covers', () => {
+  test.beforeEach(async ({ page, openApp, sshServer }) => {
+    await openApp({ hosts: [{ server: sshServer }], device: 'tablet' });
+    const sidebar = page.getByRole('navigation');
+    await openTerminal(page);
+    await sidebar.getByRole('tab', { name: 'Hosts' }).tap();
+    await getButton(page, 'Add host').tap();
+    await getTextbox(page, 'Name').fill('Staging');
+    await getButton(sidebar, 'Terminal on Practice').tap();
+    await sidebar.getByRole('tab', { name: 'Hosts' }).tap();
+  });
+
+  test('returns to the form after Keep editing', async ({ page }) => {
+    await getButton(page, 'Keep editing').tap();
+    await expect(getTextbox(page, 'Name')).toHaveValue('Staging');
+  });
+
+  test('continues to Hosts after Discard', async ({ page }) => {
+    await getButton(page, 'Discard').tap();
+    await expect(getButton(page, 'Add host')).toBeVisible();
+  });
 });
