@@ -116,6 +116,18 @@ test.describe('tunnels', () => {
     await expect(page.getByRole('alert')).toContainText(`:${closedPort}`);
   });
 
+  test('the browser reconnects a tunnel after a long cut', async ({ page }) => {
+    await addTunnel(page, localPort, remotePort);
+    await page.getByRole('switch').tap();
+    await getButton(page, 'Open in browser').tap();
+    proxy.cut();
+    await expect(page.getByText('Reconnecting').last()).toBeVisible();
+    await getButton(page, 'Retry').waitFor({ timeout: 60_000 });
+    await proxy.restore();
+    await getButton(page, 'Retry').tap();
+    await expect.poll(() => isPortFree(localPort)).toBe(false);
+  });
+
   test('a privileged local port is refused', async ({ page }) => {
     await addTunnel(page, 1023, remotePort);
     await expect(page.getByRole('alert')).toHaveText(

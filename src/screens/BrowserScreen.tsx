@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
+import { ConnectionBanner } from '../components/connections/ConnectionBanner';
 import { Banner, IconButton, Screen, useDialogs } from '../components/ui';
 import { useServices } from '../hooks/useServices';
 import { translateError } from '../i18n/translateError';
@@ -35,13 +36,35 @@ export function BrowserScreen({ url, tunnelId, onBack }: Props) {
   const [isLoading, setIsLoading] = useState(true);
   const [errorDescription, setErrorDescription] = useState<string | null>(null);
   // The WebView sees only a closed socket. The tunnel knows why the server closed it.
-  const tunnelError = useStore(tunnels.store, () =>
-    tunnelId ? tunnels.getStatus(tunnelId).error : null,
+  const tunnelStatus = useStore(tunnels.store, () =>
+    tunnelId ? tunnels.getStatus(tunnelId) : null,
   );
 
   function reloadPage() {
     setErrorDescription(null);
     viewRef.current?.reload();
+  }
+
+  function renderBanner() {
+    const tunnel = tunnelId && tunnels.collection.getRecord(tunnelId);
+    const isWaitingForHost =
+      tunnelStatus?.state !== 'connected' && tunnelStatus?.state !== 'closed';
+    if (tunnel && isWaitingForHost) {
+      return <ConnectionBanner hostId={tunnel.hostId} />;
+    }
+    return (
+      errorDescription !== null && (
+        <Banner
+          tone="danger"
+          message={
+            tunnelStatus?.error
+              ? translateError(t, tunnelStatus.error)
+              : t('common.browser.failed', { detail: errorDescription })
+          }
+          action={{ label: t('common.retry'), onPress: reloadPage }}
+        />
+      )
+    );
   }
 
   return (
@@ -74,19 +97,7 @@ export function BrowserScreen({ url, tunnelId, onBack }: Props) {
           />
         </>
       }
-      banner={
-        errorDescription !== null && (
-          <Banner
-            tone="danger"
-            message={
-              tunnelError
-                ? translateError(t, tunnelError)
-                : t('common.browser.failed', { detail: errorDescription })
-            }
-            action={{ label: t('common.retry'), onPress: reloadPage }}
-          />
-        )
-      }
+      banner={renderBanner()}
     >
       <BrowserView
         ref={viewRef}
