@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-import { getButton, getHostCard } from '../support/locators';
+import { getButton, getHostCard, getTextbox } from '../support/locators';
 import { openTerminal } from '../support/terminalScreen';
 
 const getSystemPrompt = (page: Page) =>
@@ -163,4 +163,38 @@ test('after the passcode is removed, a reset keeps the host and asks for its pas
   await getButton(page, 'Erase and continue').tap();
   await getButton(getHostCard(page, 'Practice'), 'Terminal').tap();
   await expect(page.getByRole('textbox', { name: 'Password' })).toBeVisible();
+});
+
+test.describe('an SSH key whose private half a reset erased', () => {
+  const getMissingNotice = (page: Page) =>
+    page.getByText('Private key missing');
+
+  test.beforeEach(async ({ page, openApp, sshServer }) => {
+    const app = await openApp({
+      hosts: [{ server: sshServer, authMethod: 'key' }],
+    });
+    await enableLock(page);
+    await app.controls.removePasscode();
+    await app.restart();
+    await getButton(page, 'Reset the lock').tap();
+    await getButton(page, 'Erase and continue').tap();
+    await page.getByRole('tab', { name: 'Settings' }).tap();
+    await getButton(page, 'SSH keys').tap();
+  });
+
+  test('says how to restore it', async ({ page }) => {
+    await getMissingNotice(page).tap();
+    await expect(page.getByRole('dialog')).toContainText('Import it again');
+  });
+
+  test('is no longer marked once it is imported again', async ({
+    page,
+    sshServer,
+  }) => {
+    await expect(getMissingNotice(page)).toBeVisible();
+    await getButton(page, 'Import key').tap();
+    await getTextbox(page, 'Private key').fill(sshServer.privateKey);
+    await getButton(page, 'Import').tap();
+    await expect(page.getByText('Ed25519 · Used by 1 host')).toBeVisible();
+  });
 });

@@ -1,3 +1,4 @@
+import { useQueries } from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
 import Import from 'lucide-react-native/icons/import';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -19,11 +20,12 @@ import { useServices } from '../hooks/useServices';
 import type { SshKey } from '../services/keys/createKeyService';
 
 interface Props {
+  isFocused: boolean;
   onBack(): void;
   onImportKey(): void;
 }
 
-export function SshKeysScreen({ onBack, onImportKey }: Props) {
+export function SshKeysScreen({ isFocused, onBack, onImportKey }: Props) {
   const { t } = useTranslation();
   const { connections, hosts, keys } = useServices();
   const { promptText } = useDialogs();
@@ -34,6 +36,18 @@ export function SshKeysScreen({ onBack, onImportKey }: Props) {
   );
   const [selectedKeyId, setSelectedKeyId] = useState<string>();
   const selectedKey = sshKeys.find(key => key.id === selectedKeyId);
+  const privateKeyQueries = useQueries({
+    queries: sshKeys.map(({ id }) => ({
+      queryKey: ['hasPrivateKey', id],
+      queryFn: () => keys.hasPrivateKey(id),
+      // Read again after the import screen, which restores a private key without changing its record.
+      enabled: isFocused,
+      gcTime: 0,
+    })),
+  });
+
+  const isPrivateKeyMissing = (key: SshKey) =>
+    privateKeyQueries[sshKeys.indexOf(key)]?.data === false;
 
   const listHostNames = (key: SshKey) =>
     hostRecords
@@ -41,6 +55,9 @@ export function SshKeysScreen({ onBack, onImportKey }: Props) {
       .map(host => host.name);
 
   function describeKey(key: SshKey): string {
+    if (isPrivateKeyMissing(key)) {
+      return `${KEY_TYPE_NAMES[key.type]} · ${t('keys.privateKeyMissing')}`;
+    }
     const count = listHostNames(key).length;
     return `${KEY_TYPE_NAMES[key.type]} · ${count > 0 ? t('keys.hostCount', { count }) : t('keys.unused')}`;
   }
@@ -88,6 +105,7 @@ export function SshKeysScreen({ onBack, onImportKey }: Props) {
           <Row
             key={key.id}
             icon={KeyRound}
+            tone={isPrivateKeyMissing(key) ? 'warning' : undefined}
             label={key.label}
             description={describeKey(key)}
             onPress={() => setSelectedKeyId(key.id)}
@@ -107,6 +125,7 @@ export function SshKeysScreen({ onBack, onImportKey }: Props) {
         <KeyDetailsSheet
           sshKey={selectedKey}
           hostNames={listHostNames(selectedKey)}
+          isPrivateKeyMissing={isPrivateKeyMissing(selectedKey)}
           onDismiss={() => setSelectedKeyId(undefined)}
         />
       )}

@@ -7,17 +7,23 @@ import { useServices } from '../../hooks/useServices';
 import type { SshKey } from '../../services/keys/createKeyService';
 import { spacing } from '../../theme';
 import { DetailBox } from '../connections/DetailBox';
-import { AppText, Button, Sheet, useCopyText, useDialogs } from '../ui';
+import { AppText, Banner, Button, Sheet, useCopyText, useDialogs } from '../ui';
 import { KEY_TYPE_NAMES } from './keyTypeNames';
 
 interface Props {
   sshKey: SshKey;
   /** The hosts that log in with this key. */
   hostNames: string[];
+  isPrivateKeyMissing: boolean;
   onDismiss(): void;
 }
 
-export function KeyDetailsSheet({ sshKey, hostNames, onDismiss }: Props) {
+export function KeyDetailsSheet({
+  sshKey,
+  hostNames,
+  isPrivateKeyMissing,
+  onDismiss,
+}: Props) {
   const { t } = useTranslation();
   const { keys } = useServices();
   const { confirmAction, promptText, showError } = useDialogs();
@@ -79,6 +85,13 @@ export function KeyDetailsSheet({ sshKey, hostNames, onDismiss }: Props) {
         </>
       }
     >
+      {isPrivateKeyMissing && (
+        <Banner
+          rounded
+          tone="warning"
+          message={t('keys.privateKeyMissingMessage')}
+        />
+      )}
       <DetailBox
         label={t('keys.fingerprint')}
         note={KEY_TYPE_NAMES[sshKey.type]}

@@ -18,6 +18,9 @@ export const keys = {
   hostCount_one: 'Used by {{count}} host',
   hostCount_other: 'Used by {{count}} hosts',
   usedBy: 'Used by: {{names}}',
+  privateKeyMissing: 'Private key missing',
+  privateKeyMissingMessage:
+    'The private key is no longer on this device, so it cannot log you in. Import it again, or delete it and generate a new one.',
   fingerprint: 'Fingerprint',
   publicKey: 'Public key',
   publicKeyHint: 'Add this line to ~/.ssh/authorized_keys on the server.',

@@ -20,6 +20,9 @@ export const keys: typeof en.keys = {
   hostCount_one: 'La usa {{count}} servidor',
   hostCount_other: 'La usan {{count}} servidores',
   usedBy: 'En uso en: {{names}}',
+  privateKeyMissing: 'Falta la clave privada',
+  privateKeyMissingMessage:
+    'La clave privada ya no está en este dispositivo, así que no sirve para entrar. Vuelve a importarla, o elimínala y genera una nueva.',
   fingerprint: 'Huella',
   publicKey: 'Clave pública',
   publicKeyHint: 'Añade esta línea a ~/.ssh/authorized_keys en el servidor.',

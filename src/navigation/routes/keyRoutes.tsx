@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { KeyImportScreen } from '../../screens/KeyImportScreen';
 import { SshKeysScreen } from '../../screens/SshKeysScreen';
 import { useAppNavigation } from '../useAppNavigation';
@@ -6,7 +7,11 @@ import { useDiscardGuard } from '../useDiscardGuard';
 function SshKeysRoute() {
   const { goBack, openRoute } = useAppNavigation();
   return (
-    <SshKeysScreen onBack={goBack} onImportKey={() => openRoute('KeyImport')} />
+    <SshKeysScreen
+      isFocused={useIsFocused()}
+      onBack={goBack}
+      onImportKey={() => openRoute('KeyImport')}
+    />
   );
 }
 

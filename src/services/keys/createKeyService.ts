@@ -69,6 +69,13 @@ export async function createKeyService({
     return key;
   }
 
+  async function hasPrivateKey(keyId: string): Promise<boolean> {
+    const privateKey = await secrets
+      .getSecret('privateKey', keyId)
+      .catch(ignoreUnreadableSecret);
+    return privateKey !== null;
+  }
+
   async function importKey({
     label,
     keyText,
@@ -81,10 +88,7 @@ export async function createKeyService({
     if (!existingKey) {
       return saveKeyPair(label, keyPair);
     }
-    const savedSecret = await secrets
-      .getSecret('privateKey', existingKey.id)
-      .catch(ignoreUnreadableSecret);
-    if (savedSecret) {
+    if (await hasPrivateKey(existingKey.id)) {
       throw new AppError(
         'keyAlreadyImported',
         `keyId "${existingKey.id}" has the same fingerprint`,
@@ -126,6 +130,7 @@ export async function createKeyService({
     async generateKey(label: string): Promise<SshKey> {
       return saveKeyPair(label, await platform.remote.generateKeyPair(label));
     },
+    hasPrivateKey,
     importKey,
     pickKeyFile,
     async renameKey(keyId: string, label: string): Promise<void> {
