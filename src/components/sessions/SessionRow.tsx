@@ -23,8 +23,9 @@ export function SessionRow({ session, onOpen }: Props) {
       ? t('sessions.newOutput')
       : t(`sessions.states.${session.state}`);
   const sessionName = t('sessions.name', { kind, host: hostName });
-  const title = isTerminal
-    ? `${kind} ${session.title ?? ''}`.trim()
+  const isNumberedTab = isTerminal && Number(session.title) > 0;
+  const title = isNumberedTab
+    ? `${kind} ${session.title}`
     : session.title || kind;
   // A host can have many open files, which differ only by name.
   const [label, detail] =

@@ -34,7 +34,7 @@ export const git: typeof en.git = {
   stage: 'Preparar {{path}}',
   unstage: 'Quitar {{path}} de preparados',
   stageAll: 'Preparar todo',
-  unstageAll: 'Quitar todo',
+  unstageAll: 'Quitar de preparados',
   resolveTitle: '¿Marcar {{path}} como resuelto?',
   resolveMessage:
     'Se prepara tal como está ahora, con las marcas de conflicto que aún tenga.',
