@@ -125,6 +125,8 @@ test('an instruction cancelled after a failed upload returns to the draft once t
 test('a run killed by a reboot shows as interrupted, even if its PID is in use again', async () => {
   const { server } = fixture;
   const device = await fixture.openChat('agentA');
+  // Claude Code writes its transcript late, so a kill in the first turn can lose the session.
+  await device.runTurn('Hello');
   await device.sendText('Run `node -e 0`');
   await device.waitForRequest();
   const runId = device.state.activeRun.id;
