@@ -91,8 +91,9 @@ describe.each([
     const lines = listNumbers(1, 2500).map(
       number => `-${number} ~ "$HOME" #{pid} 'año' \\n ; 👻 %`,
     );
-    tab.typeText('cat > pasted; touch finished\r');
-    await fixture.waitForFile('pasted');
+    tab.typeText('echo ready; cat > pasted; touch finished\r');
+    // The page has then seen the shell turn bracketed paste off.
+    await tab.waitForLine('ready');
 
     tab.pasteText(`${lines.join('\r')}\r`);
     tab.typeText('\x04');
